@@ -1,0 +1,4 @@
+export { generateSession } from './generator/generateSession';
+export { splitIntoGrids } from './grids';
+export { packingList } from './packing';
+export { seasonWeek } from './season';
