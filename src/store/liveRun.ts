@@ -1,0 +1,1 @@
+export async function loadLiveRun(_allKeys: readonly string[]): Promise<void> {}
