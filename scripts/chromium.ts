@@ -3,7 +3,7 @@ import { delimiter, join } from 'node:path';
 import type { LaunchOptions } from '@playwright/test';
 
 const onPath = (name: string): string[] =>
-  (process.env.PATH ?? '').split(delimiter).map((folder) => join(folder, name));
+  (process.env.PATH ?? '').split(delimiter).map((folder: string) => join(folder, name));
 
 const executablePath =
   process.env.CHROMIUM_PATH ??

@@ -4,7 +4,7 @@ import { boardPaint } from '@/theme/boardPaint';
 import { faces } from '@/theme/faces';
 import type { DiscColor, LineStyle } from '@/types/board';
 import { centreOf, DISC_RADIUS, type BoardLayout, type Point } from './layout';
-import type { Arrow } from './strokes';
+import { RUN_DASHES, type Arrow } from './strokes';
 
 interface LetteringProps {
   at: Point;
@@ -66,7 +66,7 @@ export function Arrows({
         stroke={boardPaint.ink}
         strokeWidth={1.6}
         strokeLinejoin="round"
-        strokeDasharray={lineStyle === 'RUN' ? '4.5 3.5' : undefined}
+        strokeDasharray={lineStyle === 'RUN' ? RUN_DASHES : undefined}
       />
       <Path d={arrows.map(({ head }) => head).join('')} fill={boardPaint.ink} />
     </>

@@ -4,6 +4,7 @@ import { along, centreOf, DISC_RADIUS, gap, type BoardLayout, type Frame, type P
 const ARROW = { length: 7.5, halfWidth: 3.6 };
 const WAVE = { length: 6, height: 4.4 };
 const NET = { depth: 11, mesh: 4.5 };
+export const RUN_DASHES = '4.5 3.5';
 
 const pair = ({ x, y }: Point): string => `${x.toFixed(1)} ${y.toFixed(1)}`;
 const through = (...points: Point[]): string => `M${points.map(pair).join('L')}`;

@@ -1,0 +1,48 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import Zap from 'lucide-react-native/icons/zap';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { counted } from '@/engine/plural';
+import { gaps } from '@/theme/measures';
+import { ageLabel } from '@/types/ageGroup';
+import type { Team } from '@/types/records';
+import { ActionButton, GlyphButton } from '../kit/ActionButton';
+import { Across } from '../kit/Flow';
+import { Panel } from '../kit/Panel';
+import { PictureBanner } from '../kit/PictureBanner';
+import { Tappable } from '../kit/Tappable';
+import { teamPicture } from '../pictures';
+import { Words } from '../typography/Words';
+
+interface Props {
+  team: Team;
+  playerCount: number;
+  onOpen: () => void;
+  onPlan: () => void;
+  onEdit: () => void;
+}
+
+export function TeamCard({ team, playerCount, onOpen, onPlan, onEdit }: Props): ReactElement {
+  return (
+    <Panel flush>
+      <Tappable onPress={onOpen}>
+        <PictureBanner picture={teamPicture(team.ageGroup)} square>
+          <Words as="heading">{team.name}</Words>
+          <Words>{`${ageLabel(team.ageGroup)} · ${counted(playerCount, 'player')}`}</Words>
+        </PictureBanner>
+      </Tappable>
+      <Across style={styles.actions}>
+        <ActionButton
+          label="Plan next session"
+          accessibilityHint={team.name}
+          glyph={Zap}
+          grow
+          onPress={onPlan}
+        />
+        <GlyphButton label="Edit team" accessibilityHint={team.name} glyph={Pencil} onPress={onEdit} />
+      </Across>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({ actions: { padding: gaps.tight } });

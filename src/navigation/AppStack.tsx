@@ -1,0 +1,87 @@
+import { DarkTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect, type ReactElement } from 'react';
+import { IncomingFiles } from '@/screens/sharing/IncomingFiles';
+import { OnboardingScreen } from '@/screens/start/OnboardingScreen';
+import { TeamsScreen } from '@/screens/teams/TeamsScreen';
+import { useAccess } from '@/store/access';
+import { useCoach } from '@/store/coach';
+import { useStartUp } from '@/store/startUp';
+import { navySkin } from '@/theme/skins';
+import type { Routes } from '@/types/routes';
+import { deferred } from './deferred';
+import type { LaterRoute } from './laterScreens';
+
+const Stack = createNativeStackNavigator<Routes>();
+
+const LATER_ROUTES: LaterRoute[] = [
+  'TeamForm',
+  'Team',
+  'Generator',
+  'Session',
+  'RunningOrder',
+  'ExercisePicker',
+  'ExerciseBoard',
+  'KeeperProgramme',
+  'KeeperStep',
+  'Live',
+  'Setup',
+  'TrainingCard',
+  'SharedSession',
+  'PlayerForm',
+  'PlayerScans',
+  'ScanForm',
+  'MatchClock',
+  'Magnets',
+  'Settings',
+  'Paywall',
+];
+/** On these a sideways drag moves something, or leaving by accident would hurt. */
+const NO_SWIPE_BACK: LaterRoute[] = ['RunningOrder', 'ExerciseBoard', 'Live', 'Magnets'];
+
+const later = LATER_ROUTES.map((name) => (
+  <Stack.Screen
+    key={name}
+    name={name}
+    component={deferred(name)}
+    options={{
+      gestureEnabled: !NO_SWIPE_BACK.includes(name),
+      animation: name === 'Paywall' ? 'slide_from_bottom' : 'default',
+    }}
+  />
+));
+
+const theme = {
+  ...DarkTheme,
+  colors: { ...DarkTheme.colors, background: navySkin.page, primary: navySkin.accent },
+};
+
+export function AppStack(): ReactElement {
+  const navigation = useNavigationContainerRef<Routes>();
+  const returning = useStartUp((state) => state.returning);
+  const onboarded = useCoach(({ coach }) => coach !== undefined) || returning;
+
+  useEffect(
+    () =>
+      useAccess.subscribe(({ held }, before) => {
+        if (held && !before.held) navigation.navigate('Paywall');
+      }),
+    [navigation],
+  );
+
+  return (
+    <NavigationContainer ref={navigation} theme={theme} documentTitle={{ enabled: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {onboarded ? (
+          <>
+            <Stack.Screen name="Teams" component={TeamsScreen} />
+            {later}
+          </>
+        ) : (
+          <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+        )}
+      </Stack.Navigator>
+      {onboarded && <IncomingFiles />}
+    </NavigationContainer>
+  );
+}

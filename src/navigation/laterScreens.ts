@@ -1,0 +1,49 @@
+import type { ComponentType } from 'react';
+import { PaywallScreen } from '@/screens/billing/PaywallScreen';
+import { withSession, withTeam } from '@/screens/common/withRecords';
+import { GeneratorScreen } from '@/screens/generator/GeneratorScreen';
+import { KeeperProgrammeScreen } from '@/screens/keeper/KeeperProgrammeScreen';
+import { KeeperStepScreen } from '@/screens/keeper/KeeperStepScreen';
+import { LiveScreen } from '@/screens/live/LiveScreen';
+import { MagnetsScreen } from '@/screens/match/MagnetsScreen';
+import { MatchClockScreen } from '@/screens/match/MatchClockScreen';
+import { PlayerFormScreen } from '@/screens/players/PlayerFormScreen';
+import { SettingsScreen } from '@/screens/profile/SettingsScreen';
+import { PlayerScansScreen } from '@/screens/scans/PlayerScansScreen';
+import { ScanFormScreen } from '@/screens/scans/ScanFormScreen';
+import { ExerciseBoardScreen } from '@/screens/session/ExerciseBoardScreen';
+import { ExercisePickerScreen } from '@/screens/session/ExercisePickerScreen';
+import { RunningOrderScreen } from '@/screens/session/RunningOrderScreen';
+import { SessionScreen } from '@/screens/session/SessionScreen';
+import { SetupScreen } from '@/screens/setup/SetupScreen';
+import { SharedSessionScreen } from '@/screens/sharing/SharedSessionScreen';
+import { TrainingCardScreen } from '@/screens/sharing/TrainingCardScreen';
+import { TeamFormScreen } from '@/screens/teams/TeamFormScreen';
+import type { Routes, ScreenProps } from '@/types/routes';
+import { TeamSections } from './TeamSections';
+
+export type LaterRoute = Exclude<keyof Routes, 'Onboarding' | 'Teams'>;
+
+/** Every screen that start-up does not show. Metro inlines these imports, so each runs when its function is called. */
+export const laterScreens: { [Name in LaterRoute]: () => ComponentType<ScreenProps<Name>> } = {
+  TeamForm: () => TeamFormScreen,
+  Team: () => withTeam<'Team'>(TeamSections),
+  Generator: () => withTeam<'Generator'>(GeneratorScreen),
+  Session: () => withSession<'Session'>(SessionScreen),
+  RunningOrder: () => withSession<'RunningOrder'>(RunningOrderScreen),
+  ExercisePicker: () => withSession<'ExercisePicker'>(ExercisePickerScreen),
+  ExerciseBoard: () => ExerciseBoardScreen,
+  KeeperProgramme: () => withTeam<'KeeperProgramme'>(KeeperProgrammeScreen),
+  KeeperStep: () => withTeam<'KeeperStep'>(KeeperStepScreen),
+  Live: () => withSession<'Live'>(LiveScreen),
+  Setup: () => withSession<'Setup'>(SetupScreen),
+  TrainingCard: () => withSession<'TrainingCard'>(TrainingCardScreen),
+  SharedSession: () => SharedSessionScreen,
+  PlayerForm: () => withTeam<'PlayerForm'>(PlayerFormScreen),
+  PlayerScans: () => withTeam<'PlayerScans'>(PlayerScansScreen),
+  ScanForm: () => withTeam<'ScanForm'>(ScanFormScreen),
+  MatchClock: () => withTeam<'MatchClock'>(MatchClockScreen),
+  Magnets: () => withTeam<'Magnets'>(MagnetsScreen),
+  Settings: () => SettingsScreen,
+  Paywall: () => PaywallScreen,
+};

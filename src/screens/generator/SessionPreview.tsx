@@ -1,0 +1,88 @@
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { useState, type ReactElement } from 'react';
+import { catalog } from '@/catalog';
+import { ActionButton } from '@/components/kit/ActionButton';
+import { Callout } from '@/components/kit/Callout';
+import { Page } from '@/components/kit/Page';
+import { ToggleRow } from '@/components/kit/ToggleRow';
+import { SessionBanner } from '@/components/session/SessionBanner';
+import { TimelineBar } from '@/components/session/TimelineBar';
+import { planWeeks } from '@/engine/lookup';
+import { outOfSeasonNote } from '@/engine/season';
+import { longSessionHint } from '@/engine/session/phrases';
+import { useLocked } from '@/store/access';
+import { previewSession } from '@/store/generating';
+import { tell, warn } from '@/store/prompts';
+import { saveRecord } from '@/store/teamRecords';
+import type { GeneratorInputs, Session, Team } from '@/types/records';
+import { LiveLockNote } from '../billing/LiveLockNote';
+import { SessionBlocks } from '../common/SessionBlocks';
+import { useBlockViews } from '../common/useBlockViews';
+import { useOnce } from '../common/useOnce';
+import { WeekFocus } from '../common/WeekFocus';
+
+interface Props {
+  team: Team;
+  inputs: GeneratorInputs;
+  first: Session;
+  onChangeInputs: () => void;
+  onSaved: (sessionId: string) => void;
+}
+
+const exercisesOf = (session: Session): string => session.blocks.map((block) => block.exerciseId).join();
+
+/** A generated session before it is saved. */
+export function SessionPreview({ team, inputs, first, onChangeInputs, onSaved }: Props): ReactElement {
+  const locked = useLocked();
+  const [session, setSession] = useState(first);
+  const [kept, setKept] = useState<string[]>([]);
+  const views = useBlockViews(session);
+  const notes = [
+    longSessionHint(session.ageGroup, session.plannedMinutes),
+    outOfSeasonNote(team.seasonStart, session.date, planWeeks(catalog, session.ageGroup).length),
+  ];
+
+  async function regenerate(): Promise<void> {
+    const next = await previewSession(team, inputs, { session, kept });
+    if (!next) return;
+    if (!next.ok) warn(next.message);
+    else if (exercisesOf(next.session) !== exercisesOf(session)) setSession(next.session);
+    else tell('Nothing else fits as well. After saving you can swap any block.');
+  }
+
+  const [save] = useOnce(async () => {
+    if (await saveRecord(team.id, 'sessions', session)) onSaved(session.id);
+  });
+
+  return (
+    <Page
+      title="Preview"
+      subtitle={team.name}
+      onBack={onChangeInputs}
+      actions={<ActionButton label="Change" weight="quiet" onPress={onChangeInputs} />}
+      footer={
+        <>
+          <ActionButton label="Regenerate" glyph={RefreshCw} grow locked={locked} onPress={regenerate} />
+          <ActionButton label="Save" weight="main" grow onPress={save} />
+        </>
+      }
+    >
+      <SessionBanner session={session} />
+      <TimelineBar views={views} />
+      <WeekFocus session={session} />
+      {notes.map((note) => (note ? <Callout key={note} text={note} /> : null))}
+      <LiveLockNote date={session.date} />
+      <SessionBlocks
+        views={views}
+        foot={({ exercise: { id } }) => (
+          <ToggleRow
+            role="checkbox"
+            label="Keep this block"
+            value={kept.includes(id)}
+            onChange={(keep) => setKept(keep ? [...kept, id] : kept.filter((each) => each !== id))}
+          />
+        )}
+      />
+    </Page>
+  );
+}

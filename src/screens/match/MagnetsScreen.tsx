@@ -1,0 +1,5 @@
+import type { ReactElement } from 'react';
+
+export function MagnetsScreen(_props: object): ReactElement | null {
+  return null;
+}

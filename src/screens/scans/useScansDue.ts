@@ -1,0 +1,1 @@
+export const useScansDue = (_teamId: string): number => 0;

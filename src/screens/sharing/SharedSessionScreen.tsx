@@ -1,0 +1,5 @@
+import type { ReactElement } from 'react';
+
+export function SharedSessionScreen(_props: object): ReactElement | null {
+  return null;
+}

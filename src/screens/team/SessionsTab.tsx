@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import Zap from 'lucide-react-native/icons/zap';
+import { useMemo, type ReactElement } from 'react';
+import { ActionButton } from '@/components/kit/ActionButton';
+import { Down } from '@/components/kit/Flow';
+import { LongList } from '@/components/kit/LongList';
+import { PageBody } from '@/components/kit/PageBody';
+import { SectionTitle } from '@/components/kit/Section';
+import { SessionRow } from '@/components/session/SessionRow';
+import { splitByToday } from '@/engine/session/order';
+import { useRecords } from '@/store/teamRecords';
+import type { Session, Team } from '@/types/records';
+import { DamageNotice } from '../common/DamageNotice';
+import { useToday } from '../common/useToday';
+import { NextSession } from './NextSession';
+import { PitchTools } from './PitchTools';
+
+const under = (title: string, sessions: Session[]): (string | Session)[] =>
+  sessions.length ? [title, ...sessions] : [];
+
+export function SessionsTab({ team }: { team: Team }): ReactElement {
+  const navigation = useNavigation();
+  const today = useToday();
+  const sessions = useRecords(team.id, 'sessions');
+  const { next, rows } = useMemo(() => {
+    const { upcoming, past } = splitByToday(sessions, today);
+    return { next: upcoming[0], rows: [...under('Upcoming', upcoming.slice(1)), ...under('Past', past)] };
+  }, [sessions, today]);
+  const plan = (): void => navigation.navigate('Generator', { teamId: team.id });
+
+  return (
+    <PageBody
+      fixed
+      footer={<ActionButton label="Plan a session" glyph={Zap} weight="main" grow onPress={plan} />}
+    >
+      <LongList
+        data={rows}
+        keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}
+        getItemType={(row) => typeof row}
+        ListHeaderComponent={
+          <Down gap="snug">
+            <DamageNotice teamId={team.id} />
+            <NextSession team={team} session={next} today={today} />
+            <PitchTools team={team} />
+          </Down>
+        }
+        renderItem={({ item }) =>
+          typeof item === 'string' ? (
+            <SectionTitle>{item}</SectionTitle>
+          ) : (
+            <SessionRow
+              session={item}
+              onPress={() => navigation.navigate('Session', { teamId: team.id, sessionId: item.id })}
+            />
+          )
+        }
+      />
+    </PageBody>
+  );
+}
