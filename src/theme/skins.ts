@@ -44,9 +44,5 @@ export const brightSkin: Skin = {
   phases: { WARMUP: '#6E3D00', CORE: '#0F4399', KEEPER: '#8A1549', GAME: '#04552D', COOLDOWN: '#512BA3' },
 };
 
-export const veils = {
-  /** Behind a dialog. */
-  backdrop: 'rgba(3, 8, 18, 0.72)',
-  /** Under text on a picture. */
-  scrim: 'rgba(10, 20, 36, 0.8)',
-} as const;
+/** Behind a dialog. */
+export const BACKDROP = 'rgba(3, 8, 18, 0.72)';

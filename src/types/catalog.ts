@@ -38,7 +38,7 @@ export const exerciseSchema = z.strictObject({
   phase: phaseSchema,
   seasonTheme: sentence,
   step: stepSchema.optional(),
-  /** Why the block is in a session; it follows "Step 2: " or "Warm-up: ". */
+  /** Why the block is in a session; in the core it follows "Step 2: ". */
   purpose: sentence,
   /** One sentence to say to the children. */
   intent: sentence,

@@ -1,39 +1,46 @@
 import { StatusBar } from 'expo-status-bar';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { gaps } from '@/theme/measures';
 import { GlyphButton } from '../kit/ActionButton';
-import { Across, Down } from '../kit/Flow';
 import { Words } from '../typography/Words';
 
 interface Props {
   intent: string;
   /** The board, filling its parent. */
   children: ReactNode;
-  /** Shown beside the intent, such as a running clock. */
+  /** Shown with the intent, such as a running clock. */
   aside?: ReactNode;
   onClose: () => void;
 }
 
 /** "Show players": only the board and what to try, for holding up to the children. */
 export function PlayersView({ intent, children, aside, onClose }: Props): ReactElement {
+  const { width, height } = useWindowDimensions();
+  const wide = width > height;
   return (
-    <Down grow style={styles.view}>
+    <View style={[styles.view, wide && styles.row]}>
       <StatusBar hidden />
-      {children}
-      <Across gap="snug">
-        {aside}
-        <Words as="hero" maxFontSizeMultiplier={1} style={styles.intent}>
+      <View style={styles.board}>{children}</View>
+      <View style={[styles.words, wide && styles.beside]}>
+        <Words as={Math.min(width, height) < 360 ? 'heading' : 'hero'} maxFontSizeMultiplier={1}>
           {intent}
         </Words>
-        <GlyphButton label="Back to coach view" glyph={X} big onPress={onClose} />
-      </Across>
-    </Down>
+        <View style={styles.foot}>
+          <View>{aside}</View>
+          <GlyphButton label="Back to coach view" glyph={X} big onPress={onClose} />
+        </View>
+      </View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  view: { padding: gaps.tight },
-  intent: { flex: 1, fontSize: 24, lineHeight: 30 },
+  view: { flex: 1, padding: gaps.tight, gap: gaps.snug },
+  row: { flexDirection: 'row' },
+  board: { flex: 1 },
+  words: { gap: gaps.tight, justifyContent: 'space-between' },
+  beside: { width: '30%' },
+  foot: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
 });

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { corners, gaps } from '@/theme/measures';
-import { veils } from '@/theme/skins';
+import { BACKDROP } from '@/theme/skins';
 import { useSkin } from '../typography/skin';
 
 interface Props {
@@ -46,7 +46,7 @@ export function Overlay({ name, onClose, children, above }: Props): ReactElement
 }
 
 const styles = StyleSheet.create({
-  backdrop: { flex: 1, justifyContent: 'flex-end', alignItems: 'center', backgroundColor: veils.backdrop },
+  backdrop: { flex: 1, justifyContent: 'flex-end', alignItems: 'center', backgroundColor: BACKDROP },
   sheet: {
     width: '100%',
     maxWidth: 520,

@@ -29,6 +29,7 @@ export function Page({
   children,
   footer,
   fixed,
+  scrollerRef,
   onBack,
   ...header
 }: Props): ReactElement {
@@ -52,7 +53,7 @@ export function Page({
               <PageHeader {...header} onBack={onBack ?? (pushed ? navigation.goBack : undefined)} />
             </View>
           )}
-          <PageBody footer={footer} fixed={fixed}>
+          <PageBody footer={footer} fixed={fixed} scrollerRef={scrollerRef}>
             {children}
           </PageBody>
         </KeyboardAvoidingView>

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { COLUMN_WIDTH, gaps } from '@/theme/measures';
 import { useSkin } from '../typography/skin';
@@ -9,10 +9,11 @@ export interface BodyProps {
   footer?: ReactNode;
   /** Children fill the page and do their own scrolling, as lists and boards do. */
   fixed?: boolean;
+  scrollerRef?: Ref<ScrollView>;
 }
 
 /** A page's content and footer. A tab uses it directly, as the team's page supplies the rest. */
-export function PageBody({ children, footer, fixed }: BodyProps): ReactElement {
+export function PageBody({ children, footer, fixed, scrollerRef }: BodyProps): ReactElement {
   const skin = useSkin();
   return (
     <>
@@ -20,6 +21,7 @@ export function PageBody({ children, footer, fixed }: BodyProps): ReactElement {
         <View style={styles.filling}>{children}</View>
       ) : (
         <ScrollView
+          ref={scrollerRef}
           keyboardShouldPersistTaps="handled"
           tabIndex={0}
           style={styles.filling}

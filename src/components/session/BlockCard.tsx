@@ -27,8 +27,7 @@ interface Props {
   view: BlockView;
   paceMetres: number;
   onOpenBoard: () => void;
-  /** Controls under the heading, and at the card's foot. */
-  top?: ReactNode;
+  /** Controls at the card's foot. */
   children?: ReactNode;
 }
 
@@ -53,7 +52,7 @@ const HowToRun = memo(function HowToRun({
 });
 
 /** All that a coach needs to run one block. The preview, a saved session and a keeper step all show this. */
-export function BlockCard({ view, paceMetres, onOpenBoard, top, children }: Props): ReactElement {
+export function BlockCard({ view, paceMetres, onOpenBoard, children }: Props): ReactElement {
   const { exercise, block } = view;
   const { phases } = useSkin();
   const roomy = useWindowDimensions().width >= COLUMN_WIDTH;
@@ -67,7 +66,6 @@ export function BlockCard({ view, paceMetres, onOpenBoard, top, children }: Prop
           {line}
         </Words>
       ))}
-      {top}
       <View style={[styles.parts, roomy && styles.beside]}>
         <Down grow={roomy}>
           <Tappable aria-label={`Open the board of ${exercise.title}`} onPress={onOpenBoard}>

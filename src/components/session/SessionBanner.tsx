@@ -17,7 +17,7 @@ export function SessionBanner({ session, square }: { session: Session; square?: 
     ? `Keeper step ${session.programmeStep.step}`
     : `Week ${session.seasonWeek}`;
   return (
-    <PictureBanner picture={sessionPicture(session)} clear={88} square={square}>
+    <PictureBanner picture={sessionPicture(session)} clear={96} square={square}>
       <Words as="overline">{`${shortDay(session.date)} · ${place}`}</Words>
       <Words as="hero">{session.theme}</Words>
       <Words>{sessionFacts(session)}</Words>

@@ -7,8 +7,14 @@ import { Across, Down } from '../kit/Flow';
 import { useSkin } from '../typography/skin';
 import { Words } from '../typography/Words';
 
+interface Props {
+  views: readonly BlockView[];
+  /** Leaves out the colour key, where a list of the blocks follows. */
+  keyless?: boolean;
+}
+
 /** The session at a glance: a segment per block, as long as its minutes and coloured by its phase. */
-export function TimelineBar({ views }: { views: readonly BlockView[] }): ReactElement {
+export function TimelineBar({ views, keyless }: Props): ReactElement {
   const { phases } = useSkin();
   const present = [...new Set(views.map(({ exercise }) => exercise.phase))];
   const spoken = views
@@ -36,16 +42,18 @@ export function TimelineBar({ views }: { views: readonly BlockView[] }): ReactEl
           </View>
         ))}
       </View>
-      <View style={styles.key}>
-        {present.map((phase) => (
-          <Across key={phase} gap="hair">
-            <View style={[styles.swatch, { backgroundColor: phases[phase] }]} />
-            <Words as="small" tone="soft">
-              {PHASE_NAMES[phase]}
-            </Words>
-          </Across>
-        ))}
-      </View>
+      {!keyless && (
+        <View style={styles.key}>
+          {present.map((phase) => (
+            <Across key={phase} gap="hair">
+              <View style={[styles.swatch, { backgroundColor: phases[phase] }]} />
+              <Words as="small" tone="soft">
+                {PHASE_NAMES[phase]}
+              </Words>
+            </Across>
+          ))}
+        </View>
+      )}
     </Down>
   );
 }

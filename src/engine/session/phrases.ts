@@ -13,9 +13,12 @@ export const PHASE_NAMES: Record<Phase, string> = {
   COOLDOWN: 'Cool-down',
 };
 
-/** "Step 2: the same turn, now with a defender" */
-export const whyLine = ({ step, phase, purpose }: Exercise): string =>
-  `${step ? `Step ${step}` : PHASE_NAMES[phase]}: ${purpose}`;
+/** "Step 2", "Warm-up" */
+export const stageName = ({ step, phase }: Exercise): string => (step ? `Step ${step}` : PHASE_NAMES[phase]);
+
+/** "Step 2: the same turn, now with a defender". Outside the core, the purpose stands alone. */
+export const whyLine = ({ step, purpose }: Exercise): string =>
+  step ? `Step ${step}: ${purpose}` : purpose.charAt(0).toUpperCase() + purpose.slice(1);
 
 /** "3 grids: 6 + 6 + 5, nobody waits" */
 export function gridLine({

@@ -36,6 +36,7 @@ export function TrialStatus(): ReactElement | null {
       <ActionButton
         label="See the subscription"
         weight="main"
+        style={{ marginTop: 4 }}
         onPress={() => navigation.navigate('Paywall')}
       />
     </Callout>

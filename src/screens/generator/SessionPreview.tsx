@@ -6,6 +6,7 @@ import { Callout } from '@/components/kit/Callout';
 import { Page } from '@/components/kit/Page';
 import { ToggleRow } from '@/components/kit/ToggleRow';
 import { SessionBanner } from '@/components/session/SessionBanner';
+import { SessionOutline } from '@/components/session/SessionOutline';
 import { TimelineBar } from '@/components/session/TimelineBar';
 import { planWeeks } from '@/engine/lookup';
 import { outOfSeasonNote } from '@/engine/season';
@@ -17,6 +18,7 @@ import { saveRecord } from '@/store/teamRecords';
 import type { GeneratorInputs, Session, Team } from '@/types/records';
 import { LiveLockNote } from '../billing/LiveLockNote';
 import { SessionBlocks } from '../common/SessionBlocks';
+import { useBlockJump } from '../common/useBlockJump';
 import { useBlockViews } from '../common/useBlockViews';
 import { useOnce } from '../common/useOnce';
 import { WeekFocus } from '../common/WeekFocus';
@@ -36,6 +38,7 @@ export function SessionPreview({ team, inputs, first, onChangeInputs, onSaved }:
   const locked = useLocked();
   const [session, setSession] = useState(first);
   const [kept, setKept] = useState<string[]>([]);
+  const { setScroller, setCard, jumpTo } = useBlockJump();
   const views = useBlockViews(session);
   const notes = [
     longSessionHint(session.ageGroup, session.plannedMinutes),
@@ -56,6 +59,7 @@ export function SessionPreview({ team, inputs, first, onChangeInputs, onSaved }:
 
   return (
     <Page
+      scrollerRef={setScroller}
       title="Preview"
       subtitle={team.name}
       onBack={onChangeInputs}
@@ -68,11 +72,13 @@ export function SessionPreview({ team, inputs, first, onChangeInputs, onSaved }:
       }
     >
       <SessionBanner session={session} />
-      <TimelineBar views={views} />
+      <TimelineBar views={views} keyless />
+      <SessionOutline views={views} onPick={jumpTo} />
       <WeekFocus session={session} />
       {notes.map((note) => (note ? <Callout key={note} text={note} /> : null))}
       <LiveLockNote date={session.date} />
       <SessionBlocks
+        onCard={setCard}
         views={views}
         foot={({ exercise: { id } }) => (
           <ToggleRow

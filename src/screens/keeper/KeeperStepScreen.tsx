@@ -5,11 +5,13 @@ import { Page } from '@/components/kit/Page';
 import { Panel } from '@/components/kit/Panel';
 import { ToggleRow } from '@/components/kit/ToggleRow';
 import { Remark } from '@/components/session/Remark';
+import { SessionOutline } from '@/components/session/SessionOutline';
 import { TimelineBar } from '@/components/session/TimelineBar';
 import type { ProgrammeProgress, StepProgress } from '@/engine/keeper/programme';
 import { keeperSession, tickKeeperStep, useKeeperProgress } from '@/store/keeperProgramme';
 import type { Team } from '@/types/records';
 import { SessionBlocks } from '../common/SessionBlocks';
+import { useBlockJump } from '../common/useBlockJump';
 import { useBlockViews } from '../common/useBlockViews';
 import { useToday } from '../common/useToday';
 import type { TeamScreenProps } from '../common/withRecords';
@@ -36,16 +38,18 @@ function StepPage({
     () => keeperSession(team, programmeId, step, today),
     [team, programmeId, step, today],
   );
+  const { setScroller, setCard, jumpTo } = useBlockJump();
   const views = useBlockViews(draft);
   const sheetProps = { team, onClose: () => setSheet(undefined), onDone: onOpenSession };
   return (
     <Page
+      scrollerRef={setScroller}
       title={step.title}
       subtitle={`Step ${step.step} of ${steps.length} · ${draft.plannedMinutes} min`}
       footer={
         <>
           <ActionButton label="Add to a session" grow onPress={() => setSheet('add')} />
-          <ActionButton label="Plan keeper session" weight="main" grow onPress={() => setSheet('plan')} />
+          <ActionButton label="Plan this step" weight="main" grow onPress={() => setSheet('plan')} />
         </>
       }
     >
@@ -69,8 +73,9 @@ function StepPage({
           />
         )}
       </Panel>
-      <TimelineBar views={views} />
-      <SessionBlocks views={views} />
+      <TimelineBar views={views} keyless />
+      <SessionOutline views={views} onPick={jumpTo} />
+      <SessionBlocks onCard={setCard} views={views} />
       {sheet === 'plan' && <PlanKeepersSheet {...sheetProps} draft={draft} />}
       {sheet === 'add' && <AddToSessionSheet {...sheetProps} step={step} programmeId={programmeId} />}
     </Page>

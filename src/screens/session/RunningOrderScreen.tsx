@@ -15,7 +15,7 @@ import { Panel } from '@/components/kit/Panel';
 import { TimelineBar } from '@/components/session/TimelineBar';
 import { Words } from '@/components/typography/Words';
 import { moveBlock } from '@/engine/session/editing';
-import { PHASE_NAMES } from '@/engine/session/phrases';
+import { stageName } from '@/engine/session/phrases';
 import type { BlockView } from '@/engine/session/views';
 import { editSession } from '@/store/sessionEdits';
 import { gaps, reach } from '@/theme/measures';
@@ -54,10 +54,7 @@ export function RunningOrderScreen({
       </Sortable.Handle>
       <Down grow style={styles.text}>
         <Words as="strong">{exercise.title}</Words>
-        <Words
-          as="small"
-          tone="soft"
-        >{`${exercise.step ? `Step ${exercise.step}` : PHASE_NAMES[exercise.phase]} · ${block.minutes} min`}</Words>
+        <Words as="small" tone="soft">{`${stageName(exercise)} · ${block.minutes} min`}</Words>
       </Down>
       <GlyphButton
         label={`Move ${exercise.title} up`}
@@ -84,7 +81,7 @@ export function RunningOrderScreen({
     >
       <GestureHandlerRootView>
         <Animated.ScrollView ref={scroller} contentContainerStyle={[column.padded, styles.content]}>
-          <TimelineBar views={views} />
+          <TimelineBar views={views} keyless />
           <Sortable.Grid
             key={failures}
             customHandle
@@ -93,6 +90,8 @@ export function RunningOrderScreen({
             overDrag="vertical"
             activeItemScale={1.02}
             dragActivationDelay={0}
+            // A handle has no other job, so even a quick pull on it is a drag.
+            dragActivationFailOffset={reach.pitch}
             scrollableRef={scroller}
             data={views}
             keyExtractor={(view) => view.block.id}

@@ -11,6 +11,7 @@ import { Across, Down } from '@/components/kit/Flow';
 import { Page } from '@/components/kit/Page';
 import { Remark } from '@/components/session/Remark';
 import { SessionBanner } from '@/components/session/SessionBanner';
+import { SessionOutline } from '@/components/session/SessionOutline';
 import { TimelineBar } from '@/components/session/TimelineBar';
 import { counted } from '@/engine/plural';
 import type { Refitted } from '@/engine/session/alternatives';
@@ -22,6 +23,7 @@ import { trainsKeepers } from '@/types/ageGroup';
 import { LIMITS } from '@/types/limits';
 import { LiveLockNote } from '../billing/LiveLockNote';
 import { SessionBlocks } from '../common/SessionBlocks';
+import { useBlockJump } from '../common/useBlockJump';
 import { useBlockViews } from '../common/useBlockViews';
 import { WeekFocus } from '../common/WeekFocus';
 import type { SessionScreenProps } from '../common/withRecords';
@@ -40,6 +42,7 @@ export function SessionScreen({
   team,
   session,
 }: SessionScreenProps<'Session'>): ReactElement {
+  const { setScroller, setCard, jumpTo } = useBlockJump();
   const views = useBlockViews(session);
   const [refit, setRefit] = useState<Refitted | null>(null);
   const unknown = session.blocks.length - views.length;
@@ -55,6 +58,7 @@ export function SessionScreen({
 
   return (
     <Page
+      scrollerRef={setScroller}
       title={session.kind === 'KEEPER' ? 'Keeper session' : 'Session'}
       subtitle={team.name}
       actions={<UndoButton session={session} />}
@@ -73,7 +77,8 @@ export function SessionScreen({
       <SessionBanner session={session} />
       <Down>
         <TotalTime session={session} />
-        <TimelineBar views={views} />
+        <TimelineBar views={views} keyless />
+        <SessionOutline views={views} onPick={jumpTo} />
       </Down>
       <WeekFocus session={session} />
       <Remark lead="Shared by" text={session.sharedFrom} />
@@ -103,6 +108,7 @@ export function SessionScreen({
       {refit?.ok === false && <Callout tone="danger" text={refit.message} />}
       {refit?.ok && refit.session === session && <RefitReport refit={refit} />}
       <SessionBlocks
+        onCard={setCard}
         views={views}
         foot={({ block: { id, sessionId, level, minutes, notes }, exercise }) => (
           <BlockControls
