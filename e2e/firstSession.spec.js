@@ -1,5 +1,6 @@
 import { keyPatterns } from '@/database/keys';
 import {
+  blockTitles,
   button,
   expect,
   field,
@@ -30,7 +31,7 @@ async function expectWholeSession(page) {
     expect(await block.getByRole('listitem').count()).toBeGreaterThanOrEqual(3);
     await expect(block).toContainText(/Easier: .+Harder: .+/);
   }
-  return blocks.locator('h3').allInnerTexts();
+  return blockTitles(page).allInnerTexts();
 }
 
 test('check 1: a fresh install shows "Add your first team" and no sample data', async ({ page }) => {
@@ -53,7 +54,7 @@ test('check 2: U11, 14 players and 60 minutes give a whole session that is there
   await tap(page, 'Generate');
   const previewed = await expectWholeSession(page);
 
-  await button(page, 'Save').evaluate((save) => (save.click(), save.click()));
+  await tap(page, 'Save');
   await expect(text(page, 'Total 60 min')).toBeVisible();
   await page.reload();
   await openSession(page);

@@ -58,3 +58,5 @@ export async function openSession(page, teamName) {
   await shown(page, 'session-row').first().click();
   await expect(button(page, 'Setup')).toBeVisible();
 }
+
+export const blockTitles = (page) => shown(page, 'block').getByRole('heading', { level: 3 });
