@@ -40,7 +40,10 @@ export const aScan = (fields) => ({
   ...fields,
 });
 
-/** A generated session. With `blocks` ({ exerciseId, minutes }) it has those instead. */
+/**
+ * A generated session. With `blocks` ({ exerciseId, minutes }) it has those instead.
+ * @type {(fields?: object) => import('@/types/records').Session}
+ */
 export function aSession({ blocks, keeperBlock = false, seed = 1, ...fields } = {}) {
   const base = {
     id: 'session1',
@@ -69,7 +72,10 @@ export function aSession({ blocks, keeperBlock = false, seed = 1, ...fields } = 
   );
 }
 
-/** Storage entries, as { key: text }, for a coach who first launched the app at `firstLaunch`. */
+/**
+ * Storage entries for a coach who first launched the app at `firstLaunch`.
+ * @type {(records?: object) => Record<string, string>}
+ */
 export function stored({
   firstLaunch = NOW,
   coach,
