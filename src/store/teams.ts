@@ -2,6 +2,7 @@ import { create } from 'zustand';
 import { keyPatterns, keys } from '@/database/keys';
 import { readRecords, removeRecord, writeRecord } from '@/database/records';
 import { teamSchema, type Team, type TeamForm } from '@/types/records';
+import { sweepPhotos } from './photos';
 import { commit } from './saving';
 
 interface Teams {
@@ -61,4 +62,5 @@ export const deleteTeam = (teamId: string): Promise<boolean> =>
   commit(async () => {
     await removeRecord(keys.team(teamId));
     useTeams.setState(({ teams }) => ({ teams: teams.filter((team) => team.id !== teamId) }));
+    await sweepPhotos();
   });

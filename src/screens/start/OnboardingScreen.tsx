@@ -5,13 +5,16 @@ import { PictureBanner } from '@/components/kit/PictureBanner';
 import { TextField } from '@/components/kit/TextField';
 import { pictures } from '@/components/pictures';
 import { Words } from '@/components/typography/Words';
+import { keys } from '@/database/keys';
 import { saveCoach } from '@/store/coach';
 import { nameSchema } from '@/types/records';
 import { TrialTerms } from '../billing/TrialTerms';
+import { PhotoField } from '../common/PhotoField';
 import { useOnce } from '../common/useOnce';
 
 export function OnboardingScreen(): ReactElement {
   const [name, setName] = useState('');
+  const [photoUri, setPhotoUri] = useState<string>();
   const [tried, setTried] = useState(false);
   const checked = tried ? nameSchema.safeParse(name) : undefined;
 
@@ -19,7 +22,7 @@ export function OnboardingScreen(): ReactElement {
   const [start] = useOnce(async () => {
     setTried(true);
     const { data } = nameSchema.safeParse(name);
-    if (data) await saveCoach({ name: data });
+    if (data) await saveCoach({ name: data, photoUri });
   });
 
   return (
@@ -40,6 +43,7 @@ export function OnboardingScreen(): ReactElement {
         autoComplete="name"
         returnKeyType="done"
       />
+      <PhotoField ownerKey={keys.coach} value={photoUri} onChange={setPhotoUri} />
       <TrialTerms />
     </Page>
   );

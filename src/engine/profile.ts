@@ -1,0 +1,14 @@
+import { photoFieldSchema } from '@/types/photo';
+import { coachSchema } from '@/types/records';
+import { typedNumber } from './typedNumber';
+
+export const profileSchema = coachSchema.pick({ name: true }).extend({
+  photoUri: photoFieldSchema,
+  paceMetres: typedNumber({
+    ask: 'Enter the pace length in metres',
+    min: 0.4,
+    max: 1.5,
+    decimals: 2,
+    units: { m: 1, metre: 1, metres: 1, meter: 1, meters: 1, cm: 0.01 },
+  }),
+});
