@@ -3,23 +3,14 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { CrashNet } from '@/components/kit/CrashNet';
 import { PromptHost } from '@/components/kit/PromptHost';
 import { AppStack } from '@/navigation/AppStack';
-import { loadLaterScreens } from '@/navigation/deferred';
+import { warmUp } from '@/navigation/warmUp';
 import { StartUpSetback } from '@/screens/start/StartUpSetback';
 import { watchAccess } from '@/store/access';
-import { startUp, tidyUp, useStartUp } from '@/store/startUp';
-
-/** Work that the first screen does not need waits this long. */
-const SETTLE_MS = 100;
+import { useStartUp } from '@/store/startUp';
 
 function RunningApp(): ReactElement {
   useEffect(watchAccess, []);
-  useEffect(() => {
-    const timer = setTimeout(() => {
-      loadLaterScreens();
-      void tidyUp();
-    }, SETTLE_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  useEffect(warmUp, []);
   return (
     <CrashNet>
       <AppStack />
@@ -29,7 +20,6 @@ function RunningApp(): ReactElement {
 
 export default function App(): ReactElement {
   const stage = useStartUp((state) => state.stage);
-  useEffect(() => void startUp(), []);
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       {stage === 'READY' ? <RunningApp /> : stage !== 'LOADING' && <StartUpSetback failure={stage} />}

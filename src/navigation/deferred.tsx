@@ -2,24 +2,26 @@ import { useEffect, type ComponentType, type ReactElement } from 'react';
 import { create } from 'zustand';
 import { Setback } from '@/components/kit/Setback';
 import type { ScreenProps } from '@/types/routes';
-import type { LaterRoute, laterScreens } from './laterScreens';
+import type * as Later from './laterScreens';
 
-const useLater = create<{ screens?: typeof laterScreens; failed: boolean }>(() => ({ failed: false }));
+type LaterRoute = Later.LaterRoute;
+type Screens = typeof Later.laterScreens;
+
+const useLater = create<{ screens?: Screens; failed: boolean }>(() => ({ failed: false }));
 
 /**
  * The app's only dynamic import. On the web it is a second file; a second dynamic import would make Metro
  * hoist all that the two share into the files that start-up loads.
  */
-export function loadLaterScreens(): void {
-  import('./laterScreens').then(
-    (module) => useLater.setState({ screens: module.laterScreens, failed: false }),
-    () => useLater.setState({ failed: true }),
-  );
+export async function loadLaterScreens(): Promise<typeof Later | undefined> {
+  const later = await import('./laterScreens').catch(() => undefined);
+  useLater.setState({ screens: later?.laterScreens, failed: !later });
+  return later;
 }
 
 function Waiting(): ReactElement | null {
   const failed = useLater((state) => state.failed);
-  useEffect(loadLaterScreens, []);
+  useEffect(() => void loadLaterScreens(), []);
   if (!failed) return null;
   return (
     <Setback
@@ -34,8 +36,7 @@ function Waiting(): ReactElement | null {
 /** A screen whose code runs on first use. React.lazy would hold it back for 300 ms behind its fallback. */
 export function deferred<Name extends LaterRoute>(name: Name): ComponentType<ScreenProps<Name>> {
   let Screen: ComponentType<ScreenProps<Name>> | undefined;
-  const resolve = (screens: typeof laterScreens): ComponentType<ScreenProps<Name>> =>
-    (Screen ??= screens[name]());
+  const resolve = (screens: Screens): ComponentType<ScreenProps<Name>> => (Screen ??= screens[name]());
   return function Deferred(props: ScreenProps<Name>): ReactElement {
     const Loaded = useLater(({ screens }) => screens && resolve(screens));
     return Loaded ? <Loaded {...props} /> : <Waiting />;

@@ -1,4 +1,11 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { FlashList } from '@shopify/flash-list';
 import type { ComponentType } from 'react';
+import { useForm } from 'react-hook-form';
+import { Gesture } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
+import Sortable from 'react-native-sortables';
+import { catalog } from '@/catalog';
 import { PaywallScreen } from '@/screens/billing/PaywallScreen';
 import { withSession, withTeam } from '@/screens/common/withRecords';
 import { GeneratorScreen } from '@/screens/generator/GeneratorScreen';
@@ -47,3 +54,14 @@ export const laterScreens: { [Name in LaterRoute]: () => ComponentType<ScreenPro
   Settings: () => SettingsScreen,
   Paywall: () => PaywallScreen,
 };
+
+/** The modules that take longest to run, in the order a coach meets them. Calling a function runs its module. */
+export const heavyModules: (() => unknown)[] = [
+  () => catalog,
+  () => FlashList,
+  () => createBottomTabNavigator,
+  () => useForm,
+  () => useSharedValue,
+  () => Gesture,
+  () => Sortable,
+];

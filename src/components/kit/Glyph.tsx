@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Tone } from '@/theme/skins';
 import { useSkin } from '../typography/skin';
@@ -8,7 +8,7 @@ import { useSkin } from '../typography/skin';
 export type GlyphShape = LucideIcon;
 
 /** A decorative icon: the control or the words beside it carry the name. */
-export function Glyph({
+export const Glyph = memo(function Glyph({
   shape: Shape,
   tone = 'ink',
   size = 20,
@@ -23,6 +23,6 @@ export function Glyph({
       <Shape color={skin[tone]} size={size} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ inert: { pointerEvents: 'none' } });

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { gaps } from '@/theme/measures';
 import { column } from './PageBody';
+import { WhileShown } from './WhileShown';
 
 const Gap = (): ReactElement => <View style={styles.gap} />;
 
@@ -10,15 +11,17 @@ const Gap = (): ReactElement => <View style={styles.gap} />;
 export function LongList<Item>(props: FlashListProps<Item>): ReactElement {
   return (
     <View style={[column.centred, styles.filling]}>
-      <FlashList
-        // Holding the scroll position would hide a row added on top.
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        ItemSeparatorComponent={Gap}
-        ListHeaderComponentStyle={styles.header}
-        contentContainerStyle={styles.content}
-        {...props}
-      />
+      <WhileShown>
+        <FlashList
+          // Holding the scroll position would hide a row added on top.
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyboardShouldPersistTaps="handled"
+          ItemSeparatorComponent={Gap}
+          ListHeaderComponentStyle={styles.header}
+          contentContainerStyle={styles.content}
+          {...props}
+        />
+      </WhileShown>
     </View>
   );
 }

@@ -1,12 +1,11 @@
 import Maximize from 'lucide-react-native/icons/maximize-2';
 import Users from 'lucide-react-native/icons/users';
-import { memo, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { sizeLine } from '@/engine/paces';
 import { gridLine, historyLines, numbersLine, playOnLine, whyLine } from '@/engine/session/phrases';
 import type { BlockView } from '@/engine/session/views';
-import { COLUMN_WIDTH } from '@/theme/measures';
-import type { Exercise } from '@/types/catalog';
+import { COLUMN_WIDTH, gaps } from '@/theme/measures';
 import { BoardLegend } from '../board/BoardLegend';
 import { TrainingBoard } from '../board/TrainingBoard';
 import { Bullets } from '../kit/Bullets';
@@ -30,26 +29,6 @@ interface Props {
   /** Controls at the card's foot. */
   children?: ReactNode;
 }
-
-const HowToRun = memo(function HowToRun({
-  exercise,
-  numbers,
-}: {
-  exercise: Exercise;
-  numbers?: string;
-}): ReactElement {
-  return (
-    <Down gap="snug">
-      <Words>{exercise.board.instruction}</Words>
-      <Remark lead="Numbers" text={numbers} />
-      <Remark lead="Say" text={`“${exercise.intent}”`} />
-      <KeeperNotes exercise={exercise} />
-      <Section title="Coaching points">
-        <Bullets lines={exercise.coachingPoints} />
-      </Section>
-    </Down>
-  );
-});
 
 /** All that a coach needs to run one block. The preview, a saved session and a keeper step all show this. */
 export function BlockCard({ view, paceMetres, onOpenBoard, children }: Props): ReactElement {
@@ -83,7 +62,13 @@ export function BlockCard({ view, paceMetres, onOpenBoard, children }: Props): R
           {playOn ? <Callout title="Meanwhile" text={playOn} /> : null}
         </Down>
         <Down gap="snug" grow={roomy}>
-          <HowToRun exercise={exercise} numbers={numbersLine(view)} />
+          <Words>{exercise.board.instruction}</Words>
+          <Remark lead="Numbers" text={numbersLine(view)} />
+          <Remark lead="Say" text={`“${exercise.intent}”`} />
+          <KeeperNotes exercise={exercise} />
+          <Section title="Coaching points">
+            <Bullets lines={exercise.coachingPoints} />
+          </Section>
           <Variants exercise={exercise} level={block.level} />
         </Down>
       </View>
@@ -92,4 +77,4 @@ export function BlockCard({ view, paceMetres, onOpenBoard, children }: Props): R
   );
 }
 
-const styles = StyleSheet.create({ parts: { gap: 16 }, beside: { flexDirection: 'row' } });
+const styles = StyleSheet.create({ parts: { gap: gaps.normal }, beside: { flexDirection: 'row' } });

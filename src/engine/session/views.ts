@@ -49,3 +49,8 @@ export function viewBlocks<Block extends ViewedBlock>(
     return { ...view, playOn: { exercise: host.exercise, grids: host.grids, level, startsEarly: !before } };
   });
 }
+
+const contents = (view: BlockView): string =>
+  JSON.stringify(view, (key, value) => (key === 'exercise' ? value.id : value));
+
+export const isSameView = (a: BlockView, b: BlockView): boolean => contents(a) === contents(b);

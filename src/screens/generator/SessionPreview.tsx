@@ -1,5 +1,5 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { catalog } from '@/catalog';
 import { ActionButton } from '@/components/kit/ActionButton';
 import { Callout } from '@/components/kit/Callout';
@@ -11,6 +11,7 @@ import { TimelineBar } from '@/components/session/TimelineBar';
 import { planWeeks } from '@/engine/lookup';
 import { outOfSeasonNote } from '@/engine/season';
 import { longSessionHint } from '@/engine/session/phrases';
+import type { BlockView } from '@/engine/session/views';
 import { useLocked } from '@/store/access';
 import { previewSession } from '@/store/generating';
 import { tell, warn } from '@/store/prompts';
@@ -45,6 +46,18 @@ export function SessionPreview({ team, inputs, first, onChangeInputs, onSaved }:
     outOfSeasonNote(team.seasonStart, session.date, planWeeks(catalog, session.ageGroup).length),
   ];
 
+  const keepToggle = useCallback(
+    ({ exercise: { id } }: BlockView) => (
+      <ToggleRow
+        role="checkbox"
+        label="Keep this block"
+        value={kept.includes(id)}
+        onChange={(keep) => setKept(keep ? [...kept, id] : kept.filter((each) => each !== id))}
+      />
+    ),
+    [kept],
+  );
+
   async function regenerate(): Promise<void> {
     const next = await previewSession(team, inputs, { session, kept });
     if (!next) return;
@@ -77,18 +90,7 @@ export function SessionPreview({ team, inputs, first, onChangeInputs, onSaved }:
       <WeekFocus session={session} />
       {notes.map((note) => (note ? <Callout key={note} text={note} /> : null))}
       <LiveLockNote date={session.date} />
-      <SessionBlocks
-        onCard={setCard}
-        views={views}
-        foot={({ exercise: { id } }) => (
-          <ToggleRow
-            role="checkbox"
-            label="Keep this block"
-            value={kept.includes(id)}
-            onChange={(keep) => setKept(keep ? [...kept, id] : kept.filter((each) => each !== id))}
-          />
-        )}
-      />
+      <SessionBlocks views={views} foot={keepToggle} onCard={setCard} />
     </Page>
   );
 }

@@ -2,29 +2,34 @@ import { useNavigation } from '@react-navigation/native';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Trash from 'lucide-react-native/icons/trash';
-import { memo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { ActionButton, GlyphButton } from '@/components/kit/ActionButton';
 import { Callout } from '@/components/kit/Callout';
 import { Across, Down } from '@/components/kit/Flow';
 import { Stepper } from '@/components/kit/Stepper';
 import { LevelControl } from '@/components/session/LevelControl';
 import { catalog } from '@/catalog';
-import { changeBlock, removeBlock, shiftLevel, shiftMinutes } from '@/engine/session/editing';
+import { canRemoveBlock, changeBlock, removeBlock, shiftLevel, shiftMinutes } from '@/engine/session/editing';
+import type { BlockView } from '@/engine/session/views';
 import { tell } from '@/store/prompts';
 import { editSession } from '@/store/sessionEdits';
+import { useOpenTeams } from '@/store/teamRecords';
 import { LIMITS } from '@/types/limits';
 import type { Session, SessionBlock } from '@/types/records';
 import { NoteSheet } from './NoteSheet';
 
-interface Props extends Pick<SessionBlock, 'id' | 'sessionId' | 'level' | 'minutes' | 'notes'> {
+interface Props {
   teamId: string;
-  title: string;
-  removable: boolean;
+  view: BlockView<SessionBlock>;
 }
 
-/** Its props are plain values, so that an edit redraws the controls of one block alone. */
-export const BlockControls = memo(function BlockControls(props: Props): ReactElement {
-  const { id, sessionId, teamId, level, minutes, notes, title, removable } = props;
+export function BlockControls({ teamId, view }: Props): ReactElement {
+  const { id, sessionId, level, minutes, notes } = view.block;
+  const { title } = view.exercise;
+  const removable = useOpenTeams((open) => {
+    const session = open[teamId]?.sessions.find((each) => each.id === sessionId);
+    return session !== undefined && canRemoveBlock(session, id, catalog);
+  });
   const navigation = useNavigation();
   const [writing, setWriting] = useState(false);
   const edit = (change: (session: Session) => Session): Promise<boolean> =>
@@ -65,4 +70,4 @@ export const BlockControls = memo(function BlockControls(props: Props): ReactEle
       )}
     </Down>
   );
-});
+}

@@ -3,8 +3,7 @@ import Hand from 'lucide-react-native/icons/hand';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Plus from 'lucide-react-native/icons/plus';
 import TrafficCone from 'lucide-react-native/icons/traffic-cone';
-import { useState, type ReactElement } from 'react';
-import { catalog } from '@/catalog';
+import { useCallback, useState, type ReactElement } from 'react';
 import { ActionButton } from '@/components/kit/ActionButton';
 import { Callout } from '@/components/kit/Callout';
 import { Across, Down } from '@/components/kit/Flow';
@@ -15,12 +14,13 @@ import { SessionOutline } from '@/components/session/SessionOutline';
 import { TimelineBar } from '@/components/session/TimelineBar';
 import { counted } from '@/engine/plural';
 import type { Refitted } from '@/engine/session/alternatives';
-import { canRemoveBlock } from '@/engine/session/editing';
+import type { BlockView } from '@/engine/session/views';
 import { addKeeperBlock } from '@/store/keeperProgramme';
 import { tell } from '@/store/prompts';
 import { refitSession } from '@/store/sessionEdits';
 import { trainsKeepers } from '@/types/ageGroup';
 import { LIMITS } from '@/types/limits';
+import type { SessionBlock } from '@/types/records';
 import { LiveLockNote } from '../billing/LiveLockNote';
 import { SessionBlocks } from '../common/SessionBlocks';
 import { useBlockJump } from '../common/useBlockJump';
@@ -51,6 +51,11 @@ export function SessionScreen({
     hasRoom &&
     [team, session].every(({ ageGroup }) => trainsKeepers(ageGroup)) &&
     !views.some(({ exercise }) => exercise.keeper);
+
+  const controls = useCallback(
+    (view: BlockView<SessionBlock>) => <BlockControls key={view.block.id} teamId={team.id} view={view} />,
+    [team.id],
+  );
 
   async function addKeepers(): Promise<void> {
     if (await addKeeperBlock(team, session)) tell('The keeper block follows the first core block.');
@@ -107,19 +112,7 @@ export function SessionScreen({
       </Down>
       {refit?.ok === false && <Callout tone="danger" text={refit.message} />}
       {refit?.ok && refit.session === session && <RefitReport refit={refit} />}
-      <SessionBlocks
-        onCard={setCard}
-        views={views}
-        foot={({ block: { id, sessionId, level, minutes, notes }, exercise }) => (
-          <BlockControls
-            key={id}
-            {...{ id, sessionId, level, minutes, notes }}
-            teamId={team.id}
-            title={exercise.title}
-            removable={canRemoveBlock(session, id, catalog)}
-          />
-        )}
-      />
+      <SessionBlocks views={views} foot={controls} onCard={setCard} />
       <Down>
         {hasRoom && (
           <ActionButton

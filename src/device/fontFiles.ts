@@ -1,0 +1,10 @@
+import { Manrope_500Medium } from '@expo-google-fonts/manrope/500Medium';
+import { Manrope_700Bold } from '@expo-google-fonts/manrope/700Bold';
+import { SairaCondensed_700Bold } from '@expo-google-fonts/saira-condensed/700Bold';
+import { faces } from '@/theme/faces';
+
+export const fontFiles = {
+  [faces.words]: Manrope_500Medium,
+  [faces.wordsBold]: Manrope_700Bold,
+  [faces.numbers]: SairaCondensed_700Bold,
+};

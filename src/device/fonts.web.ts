@@ -1,0 +1,9 @@
+import { fontFiles } from './fontFiles';
+
+/** On the web, Metro gives a font file as its address. expo-font would poll for it, which delays the first screen. */
+export const loadFaces = (): Promise<unknown> =>
+  Promise.allSettled(
+    Object.entries(fontFiles).map(async ([family, address]) =>
+      document.fonts.add(await new FontFace(family, `url(${address})`).load()),
+    ),
+  );
