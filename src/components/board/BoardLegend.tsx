@@ -8,10 +8,10 @@ import { useSkin } from '../typography/skin';
 import { Words } from '../typography/Words';
 import { arrow, RUN_DASHES } from './strokes';
 
-const LINE_NAMES: [LineStyle, string][] = [
-  ['PASS', 'Pass or shot'],
-  ['RUN', 'Run'],
-  ['DRIBBLE', 'Dribble'],
+const LINE_NAMES: [style: LineStyle, outfield: string, keeping: string][] = [
+  ['PASS', 'Pass or shot', 'Kick, throw or roll'],
+  ['RUN', 'Run', 'Run or dive'],
+  ['DRIBBLE', 'Dribble', 'Dribble'],
 ];
 const DISC_NAMES: [DiscColor, string][] = [
   ['yellow', 'J joker'],
@@ -32,9 +32,12 @@ export const BoardLegend = memo(function BoardLegend({
   const discs = DISC_NAMES.filter(([color]) =>
     items.some((item) => item.type === 'PLAYER' && item.color === color),
   );
+  const keepersOnly = items.every(
+    (item) => item.type !== 'PLAYER' || ['green', 'black'].includes(item.color),
+  );
   return (
     <View aria-hidden style={styles.legend}>
-      {lines.map(([style, name]) => {
+      {lines.map(([style, outfield, keeping]) => {
         const { shaft, head } = arrow({ x: 0, y: 6 }, { x: 30, y: 6 }, style);
         return (
           <Across key={style} gap="hair">
@@ -49,7 +52,7 @@ export const BoardLegend = memo(function BoardLegend({
               <Path d={head} fill={soft} />
             </Svg>
             <Words as="small" tone="soft">
-              {name}
+              {keepersOnly ? keeping : outfield}
             </Words>
           </Across>
         );

@@ -1,5 +1,14 @@
 import type { LineStyle } from '@/types/board';
-import { along, centreOf, DISC_RADIUS, gap, type BoardLayout, type Frame, type Point } from './layout';
+import {
+  along,
+  BALL_RADIUS,
+  centreOf,
+  DISC_RADIUS,
+  gap,
+  type BoardLayout,
+  type Frame,
+  type Point,
+} from './layout';
 
 const ARROW = { length: 7.5, halfWidth: 3.6 };
 const WAVE = { length: 6, height: 4.4 };
@@ -42,14 +51,27 @@ function clearance(end: Point, other: Point, { discs }: BoardLayout): number {
   return distance;
 }
 
-/** Where each line is drawn: short of the discs at its ends, and beside a line that comes back along it. */
+/** Balls are drawn over lines, so a tip backs off until its head is clear of them all. */
+function shortOfBalls(from: Point, tip: Point, { balls }: BoardLayout): Point {
+  const hidden = (back: number): boolean =>
+    [0, ARROW.length / 2].some((part) =>
+      balls.some((ball) => gap(ball, along(tip, from, back + part)) < BALL_RADIUS + 0.5),
+    );
+  let back = 0;
+  while (back < gap(from, tip) && hidden(back)) back += 0.5;
+  return along(tip, from, back);
+}
+
+/**
+ * Where each line is drawn: short of the discs at its ends and of a ball at its tip,
+ * and beside a line that comes back along it.
+ */
 export function visibleEnds(line: BoardLayout['lines'][number], layout: BoardLayout): [Point, Point] {
   const { at, to } = line;
   const aside = layout.lines.some((other) => gap(other.at, to) < 3 && gap(other.to, at) < 3) ? 4 : 0;
-  return [
-    along(at, to, clearance(at, to, layout), aside),
-    along(at, to, gap(at, to) - clearance(to, at, layout), aside),
-  ];
+  const from = along(at, to, clearance(at, to, layout), aside);
+  const tip = along(at, to, gap(at, to) - clearance(to, at, layout), aside);
+  return [from, shortOfBalls(from, tip, layout)];
 }
 
 /** A goal seen from above, with its net on the side away from the middle of the field. */
