@@ -1,7 +1,10 @@
+// Jest runs CommonJS, which has no import(). Only the navigator uses it.
+const importAsRequire = {
+  test: './src/navigation',
+  plugins: ['@babel/plugin-transform-dynamic-import', '@babel/plugin-transform-modules-commonjs'],
+};
+
 module.exports = (api) => ({
   presets: ['babel-preset-expo'],
-  // Jest runs CommonJS, which has no import().
-  plugins: api.env('test')
-    ? ['@babel/plugin-transform-dynamic-import', '@babel/plugin-transform-modules-commonjs']
-    : [],
+  overrides: api.env('test') ? [importAsRequire] : [],
 });
