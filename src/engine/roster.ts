@@ -36,6 +36,6 @@ export const inNameOrder = (players: readonly Player[]): Player[] =>
 
 /** "Defender · Keeper · Born 2016" */
 export const playerFacts = ({ position, isKeeper, birthYear }: Player): string =>
-  [POSITION_NAMES[position], isKeeper && position !== 'GK' && 'Keeper', `Born ${birthYear}`]
+  [POSITION_NAMES[position], isKeeper && position !== 'GK' && 'Keeper', `Born\u00A0${birthYear}`]
     .filter(Boolean)
     .join(' · ');

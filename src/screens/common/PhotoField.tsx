@@ -1,5 +1,3 @@
-import Camera from 'lucide-react-native/icons/camera';
-import Images from 'lucide-react-native/icons/images';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { ActionButton, GlyphButton } from '@/components/kit/ActionButton';
@@ -7,6 +5,7 @@ import { Across } from '@/components/kit/Flow';
 import { Labelled } from '@/components/kit/Labelled';
 import { Portrait } from '@/components/people/Portrait';
 import { fromCamera, fromLibrary } from '@/device/photoPicker';
+import { reach } from '@/theme/measures';
 import { usePhotoPicking } from './usePhotoPicking';
 
 interface Props {
@@ -21,10 +20,10 @@ export function PhotoField({ ownerKey, value, onChange }: Props): ReactElement {
   return (
     <Labelled label="Photo (optional)" error={problem}>
       <Across>
-        <Portrait photoUri={value} size={56} />
+        <Portrait photoUri={value} size={reach.normal} />
         <Across grow wrap>
-          <ActionButton label="Camera" glyph={Camera} onPress={() => pick(fromCamera)} />
-          <ActionButton label="Library" glyph={Images} onPress={() => pick(fromLibrary)} />
+          <ActionButton label="Camera" onPress={() => pick(fromCamera)} />
+          <ActionButton label="Library" onPress={() => pick(fromLibrary)} />
           {value ? <GlyphButton label="Remove photo" glyph={X} onPress={() => onChange(undefined)} /> : null}
         </Across>
       </Across>

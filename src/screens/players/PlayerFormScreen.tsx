@@ -15,13 +15,13 @@ import { saveRecord } from '@/store/teamRecords';
 import { playerSchema } from '@/types/records';
 import { FormPhoto } from '../common/FormPhoto';
 import { FormText } from '../common/FormText';
-import { useDiscardGuard } from '../common/useDiscardGuard';
+import { useFormExit } from '../common/useFormExit';
 import { useOnce } from '../common/useOnce';
 import { useToday } from '../common/useToday';
 import type { TeamScreenProps } from '../common/withRecords';
 import { useRosterPlayer } from './useRosterPlayer';
 
-export function PlayerFormScreen({ navigation, route, team }: TeamScreenProps<'PlayerForm'>): ReactElement {
+export function PlayerFormScreen({ route, team }: TeamScreenProps<'PlayerForm'>): ReactElement {
   const { playerId } = route.params;
   const [id] = useState(() => playerId ?? newId());
   const player = useRosterPlayer(team.id, playerId);
@@ -36,11 +36,7 @@ export function PlayerFormScreen({ navigation, route, team }: TeamScreenProps<'P
       photoUri: player?.photoUri ?? '',
     },
   });
-  const allowLeaving = useDiscardGuard(formState.isDirty);
-  const leave = (): void => {
-    allowLeaving();
-    navigation.goBack();
-  };
+  const leave = useFormExit(formState.isDirty);
 
   const [save] = useOnce(
     handleSubmit(async (values) => {

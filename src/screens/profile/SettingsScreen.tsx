@@ -9,14 +9,13 @@ import { keys } from '@/database/keys';
 import { STANDARD_PACE_METRES } from '@/engine/paces';
 import { profileSchema } from '@/engine/profile';
 import { saveCoach, useCoach, usePaceMetres } from '@/store/coach';
-import type { ScreenProps } from '@/types/routes';
 import { SubscriptionPanel } from '../billing/SubscriptionPanel';
 import { FormPhoto } from '../common/FormPhoto';
 import { FormText } from '../common/FormText';
-import { useDiscardGuard } from '../common/useDiscardGuard';
+import { useFormExit } from '../common/useFormExit';
 import { useOnce } from '../common/useOnce';
 
-export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
+export function SettingsScreen(): ReactElement {
   const coach = useCoach((state) => state.coach);
   const paceMetres = usePaceMetres();
   const { control, handleSubmit, formState } = useForm({
@@ -27,13 +26,11 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
       paceMetres: String(paceMetres),
     },
   });
-  const allowLeaving = useDiscardGuard(formState.isDirty);
+  const leave = useFormExit(formState.isDirty);
 
   const [save] = useOnce(
     handleSubmit(async (profile) => {
-      if (!(await saveCoach(profile))) return;
-      allowLeaving();
-      navigation.goBack();
+      if (await saveCoach(profile)) leave();
     }),
   );
 

@@ -12,13 +12,13 @@ import { saveScan, scanOn } from '@/store/scans';
 import { deleteRecord } from '@/store/teamRecords';
 import type { ScanEntry } from '@/types/records';
 import { FormText } from '../common/FormText';
-import { useDiscardGuard } from '../common/useDiscardGuard';
+import { useFormExit } from '../common/useFormExit';
 import { useOnce } from '../common/useOnce';
 import { useToday } from '../common/useToday';
 import { Gone, type TeamScreenProps } from '../common/withRecords';
 import { useRosterPlayer } from '../players/useRosterPlayer';
 
-export function ScanFormScreen({ navigation, route }: TeamScreenProps<'ScanForm'>): ReactElement {
+export function ScanFormScreen({ route }: TeamScreenProps<'ScanForm'>): ReactElement {
   const { teamId, playerId, date } = route.params;
   const today = useToday();
   const player = useRosterPlayer(teamId, playerId);
@@ -31,11 +31,7 @@ export function ScanFormScreen({ navigation, route }: TeamScreenProps<'ScanForm'
       note: edited?.note ?? '',
     },
   });
-  const allowLeaving = useDiscardGuard(formState.isDirty);
-  const leave = (): void => {
-    allowLeaving();
-    navigation.goBack();
-  };
+  const leave = useFormExit(formState.isDirty);
 
   const [save] = useOnce(
     handleSubmit(async (values) => {
