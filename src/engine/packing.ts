@@ -1,4 +1,5 @@
 import type { Catalog, MaterialCount } from '@/types/catalog';
+import type { Packed } from '@/types/packing';
 import { counted } from './plural';
 import { viewBlocks, type BlockView } from './session/views';
 
@@ -12,6 +13,12 @@ export function kitNeeded({ exercise, grids }: Pick<BlockView, 'exercise' | 'gri
     .filter((item) => item.kind === kind)
     .reduce((sum, item) => sum + item.qty * (item.perPlayer ? players : grids.length), 0);
 }
+
+/** What goes out on the grass for one block. Bibs are worn, so they are left to the packing list. */
+export const kitOfBlock = (view: Pick<BlockView, 'exercise' | 'grids'>): MaterialCount[] =>
+  KINDS.map((kind) => ({ kind, qty: kitNeeded(view, kind) })).filter(
+    ({ kind, qty }) => kind !== 'BIB' && qty > 0,
+  );
 
 /** Kit is reused from block to block, so the list holds the largest need for each kind. */
 export function packingList(
@@ -28,6 +35,9 @@ export function packingList(
     return { kind, qty: kind === 'BIB' ? playerCount : Math.max(least, ...needs) };
   }).filter(({ qty }) => qty > 0);
 }
+
+/** A tick holds for the quantity that was packed, so it lapses when the session needs more. */
+export const isPacked = ({ kind, qty }: MaterialCount, packed: Packed): boolean => (packed[kind] ?? 0) >= qty;
 
 const KIT_NAMES: Record<Kind, string> = {
   CONE: 'cone',

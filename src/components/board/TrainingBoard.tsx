@@ -15,13 +15,16 @@ interface Props {
   title: string;
   /** Fills its parent and centres the drawing. Otherwise it takes the full width at 3:2. */
   fill?: boolean;
+  /** Canvas units added above and to the left, for marks beside the field. */
+  gutter?: number;
   style?: StyleProp<ViewStyle>;
   /** Further SVG marks, in canvas units. */
   children?: ReactNode;
 }
 
 export const TrainingBoard = memo(function TrainingBoard(props: Props): ReactElement {
-  const { board, title, fill, style, children } = props;
+  const { board, title, fill, gutter = 0, style, children } = props;
+  const [width, height] = [CANVAS.width + gutter, CANVAS.height + gutter];
   const layout = layOutBoard(board);
   const { field } = layout;
   const lines = layout.lines.map((line) => ({
@@ -37,9 +40,14 @@ export const TrainingBoard = memo(function TrainingBoard(props: Props): ReactEle
       accessible
       role="img"
       aria-label={`Board: ${title}`}
-      style={[styles.frame, fill ? styles.filling : styles.proportional, style]}
+      style={[styles.frame, fill ? styles.filling : { width: '100%', aspectRatio: width / height }, style]}
     >
-      <Svg width="100%" height="100%" viewBox={`0 0 ${CANVAS.width} ${CANVAS.height}`} style={styles.canvas}>
+      <Svg
+        width="100%"
+        height="100%"
+        viewBox={`${-gutter} ${-gutter} ${width} ${height}`}
+        style={styles.canvas}
+      >
         <Rect {...field} fill={boardPaint.grass} />
         <Path d={mownStripes(field)} fill={boardPaint.stripe} />
         <Rect {...field} fill="none" stroke={boardPaint.chalk} strokeWidth={2} />
@@ -85,7 +93,6 @@ export const TrainingBoard = memo(function TrainingBoard(props: Props): ReactEle
 
 const styles = StyleSheet.create({
   frame: { backgroundColor: boardPaint.verge, borderRadius: 8, overflow: 'hidden' },
-  proportional: { width: '100%', aspectRatio: CANVAS.width / CANVAS.height },
   filling: { flex: 1, alignSelf: 'stretch' },
   canvas: { position: 'absolute' },
 });

@@ -16,7 +16,7 @@ const NET = { depth: 11, mesh: 4.5 };
 export const RUN_DASHES = '4.5 3.5';
 
 const pair = ({ x, y }: Point): string => `${x.toFixed(1)} ${y.toFixed(1)}`;
-const through = (...points: Point[]): string => `M${points.map(pair).join('L')}`;
+export const through = (...points: Point[]): string => `M${points.map(pair).join('L')}`;
 
 export interface Arrow {
   shaft: string;
