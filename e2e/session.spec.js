@@ -45,6 +45,8 @@ test('blocks are reordered by a drag and by buttons', async ({ page }) => {
   await open(page);
   await tap(page, 'Reorder');
   const handles = shown(page, 'drag-handle');
+  // The grid takes drags once it has measured its rows and placed them itself.
+  await expect(page.locator('[style*="absolute"] [data-testid=order-row]')).toHaveCount(5);
   await handles.first().hover();
   const to = await handles.nth(2).boundingBox();
   await page.mouse.down();

@@ -36,7 +36,14 @@ const BAR: BottomTabNavigationOptions = {
   tabBarActiveTintColor: navySkin.accent,
   tabBarInactiveTintColor: navySkin.soft,
   tabBarAllowFontScaling: false,
-  tabBarLabelStyle: { fontFamily: faces.wordsBold, fontSize: 13, lineHeight: 18, marginHorizontal: -4 },
+  tabBarLabelPosition: 'below-icon',
+  tabBarLabelStyle: {
+    fontFamily: faces.wordsBold,
+    fontSize: 13,
+    lineHeight: 18,
+    marginHorizontal: -8,
+    maxWidth: 120,
+  },
   tabBarBadgeStyle: {
     fontFamily: faces.wordsBold,
     backgroundColor: navySkin.caution,
