@@ -1,5 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+import Play from 'lucide-react-native/icons/play';
+import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
+import { ActionButton, GlyphButton } from '@/components/kit/ActionButton';
+import { Across, Down } from '@/components/kit/Flow';
+import { Panel } from '@/components/kit/Panel';
+import { Words } from '@/components/typography/Words';
+import { runLine } from '@/engine/live/readings';
+import { catchUp } from '@/engine/live/timeline';
+import { useLive, useRunOwners } from '@/store/liveRun';
+import { navySkin } from '@/theme/skins';
+import { stopIfSure } from './stopIfSure';
 
-export function ResumeLive(_props: object): ReactElement | null {
-  return null;
+/** On Home, the way back into a session that was left running. */
+export function ResumeLive(): ReactElement | null {
+  const navigation = useNavigation();
+  const owners = useRunOwners();
+  const line = useLive(({ run }) => run && runLine(catchUp(run.timeline, Date.now()).timeline));
+  if (!owners) return null;
+  const { teamName, ...params } = owners;
+  return (
+    <Panel edge={navySkin.accent}>
+      <Down gap="hair">
+        <Words as="overline" tone="accent">
+          Live training
+        </Words>
+        <Words as="heading">{teamName}</Words>
+        <Words tone="soft">{line}</Words>
+      </Down>
+      <Across>
+        <ActionButton
+          label="Resume Live"
+          glyph={Play}
+          weight="main"
+          grow
+          onPress={() => navigation.navigate('Live', params)}
+        />
+        <GlyphButton label="Stop without finishing" glyph={X} onPress={stopIfSure} />
+      </Across>
+    </Panel>
+  );
 }

@@ -1,5 +1,49 @@
-import type { ReactElement } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ActionButton } from '@/components/kit/ActionButton';
+import { BlankSlate } from '@/components/kit/BlankSlate';
+import { Page } from '@/components/kit/Page';
+import { holdAwake } from '@/device/screen';
+import { openMatchClock, useMatchClocks } from '@/store/matchClock';
+import type { TeamScreenProps } from '../common/withRecords';
+import { WhistleFlash } from '../live/WhistleFlash';
+import { MatchFace, MatchKeys } from './MatchClockParts';
 
-export function MatchClockScreen(_props: object): ReactElement | null {
-  return null;
+const stayAwake = (): (() => void) => holdAwake('match-clock');
+
+export function MatchClockScreen({ team }: TeamScreenProps<'MatchClock'>): ReactElement {
+  useFocusEffect(stayAwake);
+  const match = useMatchClocks((open) => open[team.id]);
+  const [failed, setFailed] = useState(false);
+  useEffect(() => {
+    if (!failed) openMatchClock(team.id).catch(() => setFailed(true));
+  }, [team.id, failed]);
+
+  return (
+    <View style={styles.filling}>
+      <Page
+        bright
+        fixed
+        title="Match clock"
+        subtitle={team.name}
+        footer={match && <MatchKeys teamId={team.id} match={match} />}
+      >
+        {match && <MatchFace teamId={team.id} match={match} />}
+        {failed && (
+          <BlankSlate
+            glyph={TriangleAlert}
+            title="The clock could not be read"
+            text="A match that is running has lost no time."
+          >
+            <ActionButton label="Retry" weight="main" onPress={() => setFailed(false)} />
+          </BlankSlate>
+        )}
+      </Page>
+      <WhistleFlash />
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({ filling: { flex: 1 } });
