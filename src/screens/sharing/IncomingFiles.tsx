@@ -1,5 +1,13 @@
-import type { ReactElement } from 'react';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { watchIncomingFiles } from '@/store/fileLinks';
 
-export function IncomingFiles(_props: object): ReactElement | null {
+/** Opens files tapped in other apps on top of the current screen, so that nothing under way is lost. */
+export function IncomingFiles(): null {
+  const navigation = useNavigation();
+  useEffect(
+    () => watchIncomingFiles((uri) => navigation.dispatch(StackActions.push('SharedSession', { uri }))),
+    [navigation],
+  );
   return null;
 }
