@@ -8,15 +8,15 @@ export const PAPER = { width: 595, height: 842, margin: 34 } as const;
 export const CARD_STYLE = markup`
 @page { size: A4; margin: ${PAPER.margin}pt; }
 * { box-sizing: border-box; margin: 0; padding: 0; }
-body { font: 9.5pt/1.3 -apple-system, Roboto, Helvetica, Arial, sans-serif; color: #000;
-  overflow-wrap: anywhere; -webkit-text-size-adjust: none; }
+body { font: 9pt/1.25 -apple-system, Roboto, Helvetica, Arial, sans-serif; color: #000;
+  padding: 0 1pt; overflow-wrap: anywhere; -webkit-text-size-adjust: none; }
 table { width: 100%; border-collapse: collapse; }
 td { vertical-align: top; }
-p, ul { margin-bottom: 3pt; }
+p, ul { margin-bottom: 2.5pt; }
 ul { padding-left: 12pt; }
 h1 { font-size: 22pt; line-height: 1.15; margin: 2pt 0 3pt; }
 h2 { font-size: 12.5pt; }
-h3 { font-size: 9.5pt; }
+h3 { font-size: 9pt; }
 header { margin-bottom: 8pt; }
 .team { font-size: 12pt; font-weight: bold; }
 .facts { font-size: 11pt; }

@@ -1,11 +1,13 @@
-import { ageLabel, isAtLeast, trainsKeepers, type AgeGroup } from '@/types/ageGroup';
+import { AGE_GROUPS, ageLabel, isAtLeast, trainsKeepers, type AgeGroup } from '@/types/ageGroup';
 import type { Catalog } from '@/types/catalog';
 import { LIMITS } from '@/types/limits';
+import type { Team } from '@/types/records';
 import type { SharedBlock, SharedSession } from '@/types/sharedSession';
 import { takesSquad } from '../grids';
 import { programmeFor } from '../keeper/programme';
 import { findExercise } from '../lookup';
 import { counted } from '../plural';
+import { rankBy } from '../ranking';
 
 /** The blocks that would be saved, and what the coach should know first. Without blocks nothing can be saved. */
 export interface Arrival {
@@ -75,3 +77,7 @@ export function arrivalIn(teamAge: AgeGroup | undefined, shared: SharedSession, 
   }
   return { blocks, notices };
 }
+
+/** The team that a session is most likely meant for. */
+export const nearestInAge = (teams: readonly Team[], ageGroup: AgeGroup): Team | undefined =>
+  rankBy(teams, (team) => [Math.abs(AGE_GROUPS.indexOf(team.ageGroup) - AGE_GROUPS.indexOf(ageGroup))])[0];

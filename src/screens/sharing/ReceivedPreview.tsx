@@ -11,6 +11,7 @@ import { Remark } from '@/components/session/Remark';
 import { SessionBanner } from '@/components/session/SessionBanner';
 import { SessionOutline } from '@/components/session/SessionOutline';
 import { TimelineBar } from '@/components/session/TimelineBar';
+import { nearestInAge } from '@/engine/sharing/receiving';
 import type { Received } from '@/engine/sharing/sessionFile';
 import { previewReceived, saveReceived } from '@/store/receiving';
 import { useTeams } from '@/store/teams';
@@ -33,8 +34,7 @@ export function ReceivedPreview({ received, onSaved }: Props): ReactElement {
   const navigation = useNavigation();
   const teams = useTeams((state) => state.teams);
   const [chosenId, setChosenId] = useState<string>();
-  const team =
-    teams.find(({ id }) => id === chosenId) ?? teams.find((each) => each.ageGroup === ageGroup) ?? teams[0];
+  const team = teams.find(({ id }) => id === chosenId) ?? nearestInAge(teams, ageGroup);
   const [date, setDate] = useState(useToday());
   const { session, notices, savable } = useMemo(
     () => previewReceived(received, team, date),
