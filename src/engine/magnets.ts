@@ -37,11 +37,15 @@ const BETWEEN: Spot[] = SPOTS.map(({ x, y }) => ({ x: x + 0.055, y: y - 0.1 }));
 
 /** The free spot nearest to the middle at this depth; on a crowded pitch, the one with the most room. */
 function freeSpot({ tokens, ball }: Arrangement, depth: number): Spot {
-  const room = (spot: Spot): number =>
-    Math.min(ELBOW_ROOM, ...[ball, ...tokens].map((each) => apart(each, spot)));
+  const room = (spot: Spot): number => Math.min(...[ball, ...tokens].map((each) => apart(each, spot)));
   const detour = ({ x, y }: Spot): number => Math.abs(x - depth) + Math.abs(y - 0.5) / 3;
   const nearestFirst = [...SPOTS].sort((a, b) => detour(a) - detour(b));
-  return [...nearestFirst, ...BETWEEN].reduce((best, spot) => (room(spot) > room(best) ? spot : best));
+  return (
+    nearestFirst.find((spot) => room(spot) >= ELBOW_ROOM) ??
+    BETWEEN.map((spot) => ({ spot, room: room(spot) })).reduce((best, each) =>
+      each.room > best.room ? each : best,
+    ).spot
+  );
 }
 
 const withToken = (board: Arrangement, token: Omit<Token, keyof Spot>, depth: number): Arrangement => ({

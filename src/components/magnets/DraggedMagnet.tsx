@@ -19,12 +19,14 @@ const CAPTION_WIDTH = 64;
 interface Props {
   magnet: PlacedMagnet;
   turf: Turf;
+  /** Shows the player's name under the disc. */
+  captioned: boolean;
   picked: boolean;
   onPick: () => void;
   onDrop: (spot: Spot) => void;
 }
 
-export function DraggedMagnet({ magnet, turf, picked, onPick, onDrop }: Props): ReactElement {
+export function DraggedMagnet({ magnet, turf, captioned, picked, onPick, onDrop }: Props): ReactElement {
   const { x, y } = pointOn(turf, magnet.spot);
   const centre = useSharedValue({ x, y });
   const grip = useSharedValue({ x: 0, y: 0 });
@@ -76,7 +78,7 @@ export function DraggedMagnet({ magnet, turf, picked, onPick, onDrop }: Props): 
         >
           <MagnetDisc {...magnet} />
         </Tappable>
-        {magnet.caption ? (
+        {captioned && magnet.caption ? (
           <View aria-hidden style={styles.under}>
             <Words
               as="smallStrong"

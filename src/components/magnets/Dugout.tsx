@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { playerFace, type MagnetFace } from '@/engine/magnetFaces';
 import { addUnnamed, bringOn, substitutes, takesUnnamed, type Arrangement } from '@/engine/magnets';
 import { gaps, reach } from '@/theme/measures';
@@ -8,6 +8,8 @@ import { Tappable } from '../kit/Tappable';
 import { Words } from '../typography/Words';
 import { MagnetDisc } from './MagnetDisc';
 
+const SEAT_WIDTH = { least: 68, wrapped: 76 };
+
 const UNNAMED = [
   { side: 'OPP', face: { kind: 'opponent', name: 'opponent', mark: '+', caption: 'Opponent' } },
   { side: 'OWN', face: { kind: 'own', name: 'teammate', mark: '+', caption: 'Teammate' } },
@@ -15,16 +17,18 @@ const UNNAMED = [
 
 function Seat({
   face,
+  width,
   ...tappable
 }: {
   face: MagnetFace;
+  width: number;
   disabled?: boolean;
   onPress: () => void;
 }): ReactElement {
   return (
-    <Tappable aria-label={`Add ${face.name}`} {...tappable} style={styles.seat}>
+    <Tappable aria-label={`Add ${face.name}`} {...tappable} style={[styles.seat, { width }]}>
       <MagnetDisc {...face} />
-      <Words as="smallStrong" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+      <Words as="smallStrong" numberOfLines={1} allowFontScaling={false} style={styles.caption}>
         {face.caption}
       </Words>
     </Tappable>
@@ -41,12 +45,20 @@ interface Props {
 
 /** The magnets that are not on the pitch. A tap brings one on. */
 export function Dugout({ board, roster, inRow, onChange }: Props): ReactElement {
+  const row = useWindowDimensions().width - gaps.hair;
+  // A row ends in half a seat, which shows that it scrolls.
+  const width = inRow ? row / (Math.floor(row / SEAT_WIDTH.least - 0.5) + 0.5) : SEAT_WIDTH.wrapped;
   return (
-    <ScrollView horizontal={inRow} contentContainerStyle={[styles.seats, !inRow && styles.wrapping]}>
+    <ScrollView
+      horizontal={inRow}
+      persistentScrollbar
+      contentContainerStyle={[styles.seats, !inRow && styles.wrapping]}
+    >
       {UNNAMED.map(({ side, face }) => (
         <Seat
           key={side}
           face={face}
+          width={width}
           disabled={!takesUnnamed(board, side)}
           onPress={() => onChange((now) => addUnnamed(now, side))}
         />
@@ -55,6 +67,7 @@ export function Dugout({ board, roster, inRow, onChange }: Props): ReactElement 
         <Seat
           key={player.id}
           face={playerFace(player)}
+          width={width}
           onPress={() => onChange((now) => bringOn(now, player))}
         />
       ))}
@@ -64,12 +77,10 @@ export function Dugout({ board, roster, inRow, onChange }: Props): ReactElement 
 
 const styles = StyleSheet.create({
   seats: { flexDirection: 'row', paddingHorizontal: gaps.hair },
+  caption: { fontSize: 13 },
   wrapping: { flexWrap: 'wrap' },
   seat: {
-    minWidth: reach.pitch,
-    maxWidth: reach.pitch + gaps.vast,
     height: reach.pitch,
-    paddingHorizontal: gaps.hair,
     alignItems: 'center',
     justifyContent: 'center',
   },

@@ -6,7 +6,7 @@ import type { MagnetId, Spot } from '@/engine/magnets';
 import { boardPaint } from '@/theme/boardPaint';
 import { DraggedMagnet } from './DraggedMagnet';
 import { MatchMarkings } from './MatchMarkings';
-import { spotAt, turfIn, type Turf } from './turf';
+import { hasRoomForName, spotAt, turfIn, type Turf } from './turf';
 
 interface Props {
   magnets: PlacedMagnet[];
@@ -19,6 +19,7 @@ interface Props {
 /** A match pitch that fills its parent, with magnets to drag, or to pick up and put down with two taps. */
 export function MagnetPitch({ magnets, picked, onPick, onMove }: Props): ReactElement {
   const [turf, setTurf] = useState<Turf>();
+  const numbered = magnets.flatMap(({ id, spot }) => (id === 'ball' ? [] : spot));
   const tap = Gesture.Tap()
     .runOnJS(true)
     .onStart((point) => {
@@ -45,6 +46,7 @@ export function MagnetPitch({ magnets, picked, onPick, onMove }: Props): ReactEl
             key={`${magnet.id} ${magnet.name}`}
             magnet={magnet}
             turf={turf}
+            captioned={hasRoomForName(turf, magnet.spot, numbered)}
             picked={magnet.id === picked}
             onPick={() => onPick(magnet.id === picked ? undefined : magnet.id)}
             onDrop={(spot) => onMove(magnet.id, spot)}

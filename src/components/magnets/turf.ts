@@ -31,3 +31,18 @@ export function spotAt(turf: Turf, { x, y }: Point): Spot {
   const [across, down] = [(x - turf.x) / turf.width, (y - turf.y) / turf.height];
   return turf.upright ? { x: 1 - down, y: across } : { x: across, y: down };
 }
+
+/** Where another magnet's number would be under this one's name, in pixels from its centre. */
+const UNDER_NAME = { aside: 36, from: 8, to: 40 };
+
+export function hasRoomForName(turf: Turf, spot: Spot, others: readonly Spot[]): boolean {
+  const { x, y } = pointOn(turf, spot);
+  return !others
+    .map((other) => pointOn(turf, other))
+    .some(
+      (other) =>
+        Math.abs(other.x - x) < UNDER_NAME.aside &&
+        other.y - y > UNDER_NAME.from &&
+        other.y - y < UNDER_NAME.to,
+    );
+}

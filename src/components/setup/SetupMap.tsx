@@ -4,7 +4,7 @@ import { sizeLine } from '@/engine/paces';
 import { bareGrid, stretchesAlong, type Stretch } from '@/engine/setupMap';
 import { boardPaint } from '@/theme/boardPaint';
 import type { Exercise } from '@/types/catalog';
-import { layOutBoard, type Point } from '../board/layout';
+import { centreOf, layOutBoard, type Point } from '../board/layout';
 import { Lettering } from '../board/marks';
 import { through } from '../board/strokes';
 import { TrainingBoard } from '../board/TrainingBoard';
@@ -67,7 +67,8 @@ export function SetupMap({
   paceMetres: number;
 }): ReactElement {
   const grid = bareGrid(board);
-  const { x, y, width, height } = layOutBoard(grid).field;
+  const { field, zones } = layOutBoard(grid);
+  const { x, y, width, height } = field;
   const lengthways = stretchesAlong(grid, 'x', paceMetres, RULE.shortest / width);
   const across = stretchesAlong(grid, 'y', paceMetres, RULE.shortest / height);
   return (
@@ -87,6 +88,11 @@ export function SetupMap({
         depth={width}
         at={(share, out) => ({ x: x - out, y: y + share * height })}
       />
+      {grid.items.length + zones.length === 0 && (
+        <Lettering at={centreOf(field)} size={RULE.figures} fill={boardPaint.ink}>
+          Nothing to mark out
+        </Lettering>
+      )}
     </TrainingBoard>
   );
 }
