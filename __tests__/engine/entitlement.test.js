@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { accessAt, isUnlocked, trialFrom } from '@/engine/entitlement';
 import { DAY, NOW } from '../support/fixtures';
 import { forAll } from '../support/property';

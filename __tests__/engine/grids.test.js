@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { catalog } from '@/catalog';
 import { splitIntoGrids } from '@/engine';
 import { queueScore, takesSquad, waitingIn } from '@/engine/grids';

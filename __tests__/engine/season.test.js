@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { seasonWeek } from '@/engine';
 import { dayOf } from '@/engine/days';
 import { outOfSeasonNote, seasonOverview } from '@/engine/season';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { catalog } from '@/catalog';
 import { generateSession } from '@/engine';
 import { keeperExercisesUpTo } from '@/engine/keeper/alternatives';

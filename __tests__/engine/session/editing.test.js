@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { catalog } from '@/catalog';
 import { recall } from '@/engine/generator/history';
 import { takesSquad } from '@/engine/grids';

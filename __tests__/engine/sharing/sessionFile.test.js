@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { crc32, deflateRawSync } from 'node:zlib';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { catalog } from '@/catalog';
 import { findExercise } from '@/engine/lookup';
 import { totalMinutes } from '@/engine/session/editing';
