@@ -17,5 +17,6 @@ jest.mock('expo-audio', () => ({
     pause: jest.fn(),
     seekTo: jest.fn(async () => {}),
     remove: jest.fn(),
+    addListener: jest.fn(),
   })),
 }));
