@@ -1,4 +1,4 @@
-import { entitlementSchema } from '@/types/records';
+import { entitlementSchema } from '@/types/coach';
 import { DAY, NOW } from '../support/fixtures';
 
 /**

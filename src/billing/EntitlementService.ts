@@ -1,4 +1,4 @@
-import type { Entitlement } from '@/types/records';
+import type { Entitlement } from '@/types/coach';
 
 export interface EntitlementService {
   /** Rejects when it cannot tell. It must never answer "not active" for want of a network. */

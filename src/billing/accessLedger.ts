@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { keys } from '@/database/keys';
 import { readRecord, writeRecord } from '@/database/records';
 import { accessAt, type Access } from '@/engine/entitlement';
-import { entitlementSchema, type Entitlement } from '@/types/records';
+import { entitlementSchema, type Entitlement } from '@/types/coach';
 import { PurchaseCancelled, type EntitlementService } from './EntitlementService';
 import { firstLaunch } from './firstLaunch';
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { keys } from '@/database/keys';
 import { readRecord, writeRecord } from '@/database/records';
-import { coachSchema } from '@/types/records';
+import { coachSchema } from '@/types/coach';
 
 /** When the app was first launched. The first call records it; if it is lost, onboarding's time stands in. */
 export async function firstLaunch(): Promise<number> {

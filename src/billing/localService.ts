@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { keys } from '@/database/keys';
 import { readRecord, writeRecord } from '@/database/records';
 import { trialFrom } from '@/engine/entitlement';
-import type { Entitlement } from '@/types/records';
+import type { Entitlement } from '@/types/coach';
 import type { EntitlementService } from './EntitlementService';
 import { firstLaunch } from './firstLaunch';
 

@@ -1,4 +1,4 @@
-import type { Entitlement } from '@/types/records';
+import type { Entitlement } from '@/types/coach';
 
 export const TRIAL_DAYS = 14;
 /** From this many days left, Home says so clearly. */

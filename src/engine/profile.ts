@@ -1,5 +1,5 @@
 import { photoFieldSchema } from '@/types/photo';
-import { coachSchema } from '@/types/records';
+import { coachSchema } from '@/types/coach';
 import { typedNumber } from './typedNumber';
 
 export const profileSchema = coachSchema.pick({ name: true }).extend({

@@ -3,7 +3,7 @@ import { keys } from '@/database/keys';
 import { readRecord, writeRecord } from '@/database/records';
 import { newId } from '@/device/ids';
 import { STANDARD_PACE_METRES } from '@/engine/paces';
-import { coachSchema, type Coach } from '@/types/records';
+import { coachSchema, type Coach } from '@/types/coach';
 import { commit } from './saving';
 
 export const useCoach = create<{ coach: Coach | undefined }>(() => ({ coach: undefined }));

@@ -38,11 +38,10 @@ export function useRunOwners(): { teamId: string; sessionId: string; teamName: s
 
 export async function loadLiveRun(allKeys: readonly string[]): Promise<void> {
   const isOrphan = orphanTest(allKeys);
+  const runKeys = allKeys.filter((key) => keyPatterns.liveRun.test(key) && !isOrphan(key));
+  // Most starts have neither, and then their schemas are not built.
   const [runs, options] = await Promise.all([
-    readRecords(
-      allKeys.filter((key) => keyPatterns.liveRun.test(key) && !isOrphan(key)),
-      liveRunSchema,
-    ),
+    runKeys.length > 0 ? readRecords(runKeys, liveRunSchema) : [],
     allKeys.includes(keys.liveOptions) ? readRecord(keys.liveOptions, liveOptionsSchema) : undefined,
   ]);
   useLive.setState({

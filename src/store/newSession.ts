@@ -4,7 +4,8 @@ import { planWeeks } from '@/engine/lookup';
 import { seasonWeek } from '@/engine/season';
 import { withBlocks } from '@/engine/session/editing';
 import type { AgeGroup } from '@/types/ageGroup';
-import type { PlannedBlock, Session, Team } from '@/types/records';
+import type { PlannedBlock, Session } from '@/types/records';
+import type { Team } from '@/types/team';
 
 export const weekFor = (team: Team, ageGroup: AgeGroup, date: string): number =>
   seasonWeek(team.seasonStart, date, planWeeks(catalog, ageGroup).length);

@@ -2,7 +2,8 @@ import { useDamagedRecords } from '@/database/damage';
 import { keyPatterns, keys, orphanTest } from '@/database/keys';
 import { listKeys, readRecord } from '@/database/records';
 import { erasePhoto, keepPhoto, keptPhotos } from '@/device/photos';
-import { coachSchema, playerSchema } from '@/types/records';
+import { coachSchema } from '@/types/coach';
+import { playerSchema } from '@/types/records';
 import { commit } from './saving';
 
 // An owner is named by the key of its record, the coach's or a player's, and its files by that key's last part.

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import { keyPatterns, keys } from '@/database/keys';
 import { readRecords, removeRecord, writeRecord } from '@/database/records';
-import { teamSchema, type Team, type TeamForm } from '@/types/records';
+import { teamSchema, type Team, type TeamForm } from '@/types/team';
 import { sweepPhotos } from './photos';
 import { commit } from './saving';
 

@@ -1,57 +1,9 @@
+// The records that a team owns. Start-up does not read them, so it does not build these schemas.
 import { z } from 'zod';
-import { AGE_GROUPS } from './ageGroup';
 import { fractionSchema } from './board';
+import { ageGroupSchema, day, id, instant, nameSchema, note } from './fields';
 import { LIMITS } from './limits';
-
-const id = z.string().regex(/^[\w-]+$/);
-const instant = z.iso.datetime();
-/** A local calendar day, YYYY-MM-DD. */
-const day = z.iso.date();
-const note = z.string().max(LIMITS.noteLength);
-
-/** One rule for every name, in its form and in storage. Length counts characters, not UTF-16 units. */
-export const nameSchema = z
-  .string()
-  .trim()
-  .min(1, 'Enter a name.')
-  .refine((name) => [...name].length <= LIMITS.nameLength, `Use at most ${LIMITS.nameLength} characters.`);
-
-export const ageGroupSchema = z.enum(AGE_GROUPS, 'Choose an age group.');
-
-export const coachSchema = z.object({
-  id,
-  name: nameSchema,
-  photoUri: z.string().optional(),
-  paceMetres: z.number().positive().optional(),
-  createdAt: instant,
-});
-
-export const generatorInputsSchema = z.object({
-  ageGroup: ageGroupSchema,
-  playerCount: z.int().min(LIMITS.players.min).max(LIMITS.players.max),
-  minutes: z.literal(LIMITS.durations),
-  date: day,
-  /** Null follows the season plan. */
-  theme: z.string().nullable(),
-  keeperBlock: z.boolean(),
-});
-
-export const teamFormSchema = z.object({
-  name: nameSchema,
-  ageGroup: ageGroupSchema,
-  seasonStart: day,
-  keeperTrack: z.boolean(),
-});
-
-/** A session of a keeper programme; steps count from 1. */
-export const programmeStepSchema = z.object({ programmeId: z.string(), step: z.int().positive() });
-
-export const teamSchema = teamFormSchema.extend({
-  id,
-  createdAt: instant,
-  lastInputs: generatorInputsSchema.pick({ playerCount: true, minutes: true, keeperBlock: true }).optional(),
-  keeperTicks: z.array(programmeStepSchema).optional(),
-});
+import { programmeStepSchema } from './team';
 
 export const playerSchema = z.object({
   id,
@@ -119,23 +71,11 @@ export const formationSchema = z.object({
   ball: z.object({ x: fractionSchema, y: fractionSchema }).optional(),
 });
 
-export const entitlementSchema = z.object({
-  active: z.boolean(),
-  trialEndsAt: instant.optional(),
-  source: z.enum(['TRIAL', 'STORE']),
-});
-
-export type Coach = z.infer<typeof coachSchema>;
-export type GeneratorInputs = z.infer<typeof generatorInputsSchema>;
-export type TeamForm = z.infer<typeof teamFormSchema>;
-export type ProgrammeStep = z.infer<typeof programmeStepSchema>;
-export type Team = z.infer<typeof teamSchema>;
 export type Player = z.infer<typeof playerSchema>;
 export type SessionBlock = z.infer<typeof sessionBlockSchema>;
 export type Session = z.infer<typeof sessionSchema>;
 export type ScanEntry = z.infer<typeof scanEntrySchema>;
 export type Formation = z.infer<typeof formationSchema>;
-export type Entitlement = z.infer<typeof entitlementSchema>;
 
 /** A block as the engine makes it, before it belongs to a saved session. */
 export type PlannedBlock = Pick<SessionBlock, 'exerciseId' | 'minutes' | 'level' | 'repeat' | 'endedAt'>;

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from './limits';
-import { nameSchema, sessionBlockSchema, sessionSchema } from './records';
+import { nameSchema } from './fields';
+import { sessionBlockSchema, sessionSchema } from './records';
 
 const sharedBlockSchema = sessionBlockSchema.pick({
   exerciseId: true,

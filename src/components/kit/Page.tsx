@@ -1,10 +1,10 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { brightSkin, navySkin } from '@/theme/skins';
-import { SkinContext } from '../typography/skin';
+import { brightSkin, navySkin, type Skin } from '@/theme/skins';
+import { SkinContext, useFrontSkin } from '../typography/skin';
 import { column, PageBody, type BodyProps } from './PageBody';
 import { PageHeader, type HeaderProps } from './PageHeader';
 
@@ -17,8 +17,13 @@ interface Props extends HeaderProps, BodyProps {
   tabbed?: boolean;
 }
 
-function PageStatusBar({ bright }: { bright?: boolean }): ReactElement | null {
-  return useIsFocused() ? <StatusBar style={bright ? 'dark' : 'light'} /> : null;
+/** Lends the page's skin to the status bar and to dialogs while the page is in front. */
+function WhileInFront({ skin }: { skin: Skin }): ReactElement | null {
+  const inFront = useIsFocused();
+  useEffect(() => {
+    if (inFront) useFrontSkin.setState({ skin });
+  }, [inFront, skin]);
+  return inFront ? <StatusBar style={skin === brightSkin ? 'dark' : 'light'} /> : null;
 }
 
 /** A screen: its skin, safe areas, status bar, header with Back, scrolling content and footer. */
@@ -46,7 +51,7 @@ export function Page({
   return (
     <SkinContext value={skin}>
       <View style={[styles.filling, safe, { backgroundColor: skin.page }]}>
-        <PageStatusBar bright={bright} />
+        <WhileInFront skin={skin} />
         <KeyboardAvoidingView behavior="padding" style={styles.filling}>
           {!bare && (
             <View style={!bright && column.centred}>

@@ -16,7 +16,7 @@ export interface HeaderProps {
 
 export function PageHeader({ title, subtitle, onBack, actions }: HeaderProps): ReactElement {
   return (
-    <Across gap="hair" style={[styles.header, !onBack && styles.first]}>
+    <Across gap="hair" style={[styles.header, !onBack && styles.first, !actions && styles.last]}>
       {onBack && <GlyphButton label="Back" glyph={ArrowLeft} weight="quiet" onPress={onBack} />}
       <Down grow style={styles.titles}>
         {title ? (
@@ -38,5 +38,6 @@ export function PageHeader({ title, subtitle, onBack, actions }: HeaderProps): R
 const styles = StyleSheet.create({
   header: { minHeight: reach.pitch, paddingHorizontal: gaps.hair, paddingVertical: gaps.hair },
   first: { paddingLeft: gaps.normal },
+  last: { paddingRight: gaps.normal },
   titles: { gap: 0 },
 });

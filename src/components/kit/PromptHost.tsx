@@ -1,6 +1,7 @@
 import { useEffect, useId, type ReactElement } from 'react';
 import { create } from 'zustand';
 import { usePrompts } from '@/store/prompts';
+import { SkinContext, useFrontSkin } from '../typography/skin';
 import { Words } from '../typography/Words';
 import { ActionButton } from './ActionButton';
 import { FlashBar } from './FlashBar';
@@ -13,6 +14,7 @@ const useHosts = create<{ hosts: string[] }>(() => ({ hosts: [] }));
 export function PromptHost(): ReactElement | null {
   const id = useId();
   const onTop = useHosts(({ hosts }) => hosts.at(-1) === id);
+  const { skin } = useFrontSkin();
   const { question, flash } = usePrompts();
   useEffect(() => {
     useHosts.setState(({ hosts }) => ({ hosts: [...hosts, id] }));
@@ -21,7 +23,7 @@ export function PromptHost(): ReactElement | null {
 
   if (!onTop) return null;
   return (
-    <>
+    <SkinContext value={skin}>
       {flash && <FlashBar flash={flash} />}
       {question && (
         <Overlay name={question.title} onClose={() => question.answer(false)}>
@@ -37,6 +39,6 @@ export function PromptHost(): ReactElement | null {
           <ActionButton label={question.no ?? 'Cancel'} onPress={() => question.answer(false)} />
         </Overlay>
       )}
-    </>
+    </SkinContext>
   );
 }

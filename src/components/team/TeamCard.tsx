@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { counted } from '@/engine/plural';
 import { gaps } from '@/theme/measures';
 import { ageLabel } from '@/types/ageGroup';
-import type { Team } from '@/types/records';
+import type { Team } from '@/types/team';
 import { ActionButton, GlyphButton } from '../kit/ActionButton';
 import { Across } from '../kit/Flow';
 import { Panel } from '../kit/Panel';

@@ -1,7 +1,8 @@
 import type { AgeGroup } from '@/types/ageGroup';
 import type { Catalog, Exercise, Phase, Step } from '@/types/catalog';
 import { LIMITS } from '@/types/limits';
-import type { EarlierSession, PlannedBlock, ProgrammeStep } from '@/types/records';
+import type { EarlierSession, PlannedBlock } from '@/types/records';
+import type { ProgrammeStep } from '@/types/team';
 import { nextKeeperExercise } from '../keeper/programme';
 import { findExercise, planWeeks } from '../lookup';
 import { rankBy } from '../ranking';

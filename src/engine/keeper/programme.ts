@@ -1,6 +1,7 @@
 import type { AgeGroup } from '@/types/ageGroup';
 import type { Catalog, Exercise, KeeperProgramme } from '@/types/catalog';
-import type { EarlierSession, ProgrammeStep } from '@/types/records';
+import type { EarlierSession } from '@/types/records';
+import type { ProgrammeStep } from '@/types/team';
 import type { TeamHistory } from '../generator/history';
 import { findExercise } from '../lookup';
 import { rankBy } from '../ranking';

@@ -1,7 +1,7 @@
 import { AGE_GROUPS, ageLabel, isAtLeast, trainsKeepers, type AgeGroup } from '@/types/ageGroup';
 import type { Catalog } from '@/types/catalog';
 import { LIMITS } from '@/types/limits';
-import type { Team } from '@/types/records';
+import type { Team } from '@/types/team';
 import type { SharedBlock, SharedSession } from '@/types/sharedSession';
 import { takesSquad } from '../grids';
 import { programmeFor } from '../keeper/programme';

@@ -7,7 +7,8 @@ import { BlankSlate } from '@/components/kit/BlankSlate';
 import { Page } from '@/components/kit/Page';
 import { openTeam, useOpenTeams, useSession } from '@/store/teamRecords';
 import { useTeam } from '@/store/teams';
-import type { Session, Team } from '@/types/records';
+import type { Session } from '@/types/records';
+import type { Team } from '@/types/team';
 import type { OfSession, Routes, ScreenProps } from '@/types/routes';
 
 export type TeamScreenProps<Name extends keyof Routes> = ScreenProps<Name> & { team: Team };

@@ -14,7 +14,7 @@ import { useKeeperProgress } from '@/store/keeperProgramme';
 import { weekFor } from '@/store/newSession';
 import { AGE_GROUPS, ageLabel, trainsKeepers, type AgeGroup } from '@/types/ageGroup';
 import { LIMITS } from '@/types/limits';
-import type { GeneratorInputs, Team } from '@/types/records';
+import type { GeneratorInputs, Team } from '@/types/team';
 import { LiveLockNote } from '../billing/LiveLockNote';
 
 interface Props {

@@ -8,7 +8,7 @@ import { Down } from '@/components/kit/Flow';
 import { Page } from '@/components/kit/Page';
 import { useLocked } from '@/store/access';
 import { previewSession, startingInputs, type Preview } from '@/store/generating';
-import { generatorInputsSchema, type GeneratorInputs } from '@/types/records';
+import { generatorInputsSchema, type GeneratorInputs } from '@/types/team';
 import { useToday } from '../common/useToday';
 import type { TeamScreenProps } from '../common/withRecords';
 import { GeneratorFields } from './GeneratorFields';

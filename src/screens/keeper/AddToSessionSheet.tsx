@@ -9,7 +9,8 @@ import { programmeFor, type StepProgress } from '@/engine/keeper/programme';
 import { splitByToday } from '@/engine/session/order';
 import { addKeeperBlock } from '@/store/keeperProgramme';
 import { useRecords } from '@/store/teamRecords';
-import type { Session, Team } from '@/types/records';
+import type { Session } from '@/types/records';
+import type { Team } from '@/types/team';
 import { useOnce } from '../common/useOnce';
 import { useToday } from '../common/useToday';
 

@@ -9,7 +9,7 @@ import { SessionOutline } from '@/components/session/SessionOutline';
 import { TimelineBar } from '@/components/session/TimelineBar';
 import type { ProgrammeProgress, StepProgress } from '@/engine/keeper/programme';
 import { keeperSession, tickKeeperStep, useKeeperProgress } from '@/store/keeperProgramme';
-import type { Team } from '@/types/records';
+import type { Team } from '@/types/team';
 import { SessionBlocks } from '../common/SessionBlocks';
 import { useBlockJump } from '../common/useBlockJump';
 import { useBlockViews } from '../common/useBlockViews';

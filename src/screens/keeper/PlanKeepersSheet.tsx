@@ -6,7 +6,8 @@ import { Stepper } from '@/components/kit/Stepper';
 import { weekFor } from '@/store/newSession';
 import { saveRecord } from '@/store/teamRecords';
 import { LIMITS } from '@/types/limits';
-import type { Session, Team } from '@/types/records';
+import type { Session } from '@/types/records';
+import type { Team } from '@/types/team';
 import { LiveLockNote } from '../billing/LiveLockNote';
 import { useOnce } from '../common/useOnce';
 

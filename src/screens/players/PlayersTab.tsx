@@ -7,7 +7,7 @@ import { PageBody } from '@/components/kit/PageBody';
 import { RosterRow } from '@/components/people/RosterRow';
 import { inNameOrder, playerFacts } from '@/engine/roster';
 import { useRecords } from '@/store/teamRecords';
-import type { Team } from '@/types/records';
+import type { Team } from '@/types/team';
 import { AddPlayerButton } from './AddPlayerButton';
 
 export function PlayersTab({ team }: { team: Team }): ReactElement {

@@ -15,7 +15,7 @@ import { inNameOrder } from '@/engine/roster';
 import { isScanDue, lastScanDays } from '@/engine/scans/reminder';
 import { compactDay } from '@/engine/scans/wording';
 import { useRecords } from '@/store/teamRecords';
-import type { Team } from '@/types/records';
+import type { Team } from '@/types/team';
 import { useToday } from '../common/useToday';
 import { AddPlayerButton } from '../players/AddPlayerButton';
 import { useScansDue } from './useScansDue';

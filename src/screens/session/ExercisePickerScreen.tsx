@@ -7,6 +7,7 @@ import { LongList } from '@/components/kit/LongList';
 import { Page } from '@/components/kit/Page';
 import { PillGroup } from '@/components/kit/PillGroup';
 import { ToggleRow } from '@/components/kit/ToggleRow';
+import { useStaged } from '@/components/kit/useStaged';
 import { ExerciseChoice } from '@/components/session/ExerciseChoice';
 import { Words } from '@/components/typography/Words';
 import { findExercise } from '@/engine/lookup';
@@ -72,7 +73,7 @@ export function ExercisePickerScreen({
   return (
     <Page fixed title={old ? 'Swap exercise' : 'Add block'} subtitle={old && `In place of ${old.title}`}>
       <LongList
-        data={choices}
+        data={useStaged(choices, 2)}
         keyExtractor={(exercise) => exercise.id}
         ListHeaderComponent={header}
         ListEmptyComponent={

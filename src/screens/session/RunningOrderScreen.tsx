@@ -1,36 +1,65 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import GripVertical from 'lucide-react-native/icons/grip-vertical';
-import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState, type ComponentProps, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
-import { ActionButton, GlyphButton } from '@/components/kit/ActionButton';
+import { ActionButton } from '@/components/kit/ActionButton';
 import { Down } from '@/components/kit/Flow';
-import { Glyph } from '@/components/kit/Glyph';
 import { Page } from '@/components/kit/Page';
 import { column } from '@/components/kit/PageBody';
-import { Panel } from '@/components/kit/Panel';
+import { usePainted } from '@/components/kit/useStaged';
+import { OrderRow } from '@/components/session/OrderRow';
 import { TimelineBar } from '@/components/session/TimelineBar';
-import { Words } from '@/components/typography/Words';
 import { moveBlock } from '@/engine/session/editing';
-import { stageName } from '@/engine/session/phrases';
 import type { BlockView } from '@/engine/session/views';
 import { editSession } from '@/store/sessionEdits';
 import { gaps, reach } from '@/theme/measures';
-import { navySkin } from '@/theme/skins';
 import type { SessionBlock } from '@/types/records';
 import { useBlockViews } from '../common/useBlockViews';
 import type { SessionScreenProps } from '../common/withRecords';
 import { UndoButton } from './UndoButton';
+
+type Row = BlockView<SessionBlock>;
+type DrawRow = (view: Row, index: number, Handle?: ComponentProps<typeof OrderRow>['Handle']) => ReactNode;
+
+interface Props {
+  views: Row[];
+  drawRow: DrawRow;
+  onDrop: (blockId: string, to: number) => void;
+}
+
+function DraggableRows({ views, drawRow, onDrop }: Props): ReactElement {
+  const scroller = useAnimatedRef<Animated.ScrollView>();
+  return (
+    <GestureHandlerRootView>
+      <Animated.ScrollView ref={scroller} contentContainerStyle={column.padded}>
+        <Sortable.Grid
+          customHandle
+          columns={1}
+          rowGap={gaps.tight}
+          overDrag="vertical"
+          activeItemScale={1.02}
+          dragActivationDelay={0}
+          // A handle has no other job, so even a quick pull on it is a drag.
+          dragActivationFailOffset={reach.pitch}
+          scrollableRef={scroller}
+          data={views}
+          keyExtractor={(view) => view.block.id}
+          renderItem={({ item, index }) => drawRow(item, index, Sortable.Handle)}
+          onDragEnd={({ key, fromIndex, toIndex }) => fromIndex !== toIndex && onDrop(key, toIndex)}
+        />
+      </Animated.ScrollView>
+    </GestureHandlerRootView>
+  );
+}
 
 export function RunningOrderScreen({
   navigation,
   session,
 }: SessionScreenProps<'RunningOrder'>): ReactElement {
   const views = useBlockViews(session);
-  const scroller = useAnimatedRef<Animated.ScrollView>();
+  // The grid is slow to start, so the same rows show without it for the first paint.
+  const painted = usePainted();
   // The grid keeps a dragged order to itself, so it starts afresh when that order was not saved.
   const [failures, setFailures] = useState(0);
 
@@ -39,36 +68,15 @@ export function RunningOrderScreen({
       setFailures(failures + 1);
   }
 
-  const row = ({
-    item: { block, exercise },
-    index,
-  }: {
-    item: BlockView<SessionBlock>;
-    index: number;
-  }): ReactElement => (
-    <Panel flush edge={navySkin.phases[exercise.phase]} style={styles.row} testID="order-row">
-      <Sortable.Handle>
-        <View style={styles.handle} testID="drag-handle">
-          <Glyph shape={GripVertical} tone="soft" size={24} />
-        </View>
-      </Sortable.Handle>
-      <Down grow style={styles.text}>
-        <Words as="strong">{exercise.title}</Words>
-        <Words as="small" tone="soft">{`${stageName(exercise)} · ${block.minutes} min`}</Words>
-      </Down>
-      <GlyphButton
-        label={`Move ${exercise.title} up`}
-        glyph={ChevronUp}
-        disabled={index === 0}
-        onPress={() => move(block.id, index - 1)}
-      />
-      <GlyphButton
-        label={`Move ${exercise.title} down`}
-        glyph={ChevronDown}
-        disabled={index === views.length - 1}
-        onPress={() => move(block.id, index + 1)}
-      />
-    </Panel>
+  const drawRow: DrawRow = (view, index, Handle) => (
+    <OrderRow
+      key={view.block.id}
+      view={view}
+      first={index === 0}
+      last={index === views.length - 1}
+      onMove={(by) => move(view.block.id, index + by)}
+      Handle={Handle}
+    />
   );
 
   return (
@@ -79,34 +87,18 @@ export function RunningOrderScreen({
       actions={<UndoButton session={session} />}
       footer={<ActionButton label="Done" weight="main" grow onPress={navigation.goBack} />}
     >
-      <GestureHandlerRootView>
-        <Animated.ScrollView ref={scroller} contentContainerStyle={[column.padded, styles.content]}>
-          <TimelineBar views={views} keyless />
-          <Sortable.Grid
-            key={failures}
-            customHandle
-            columns={1}
-            rowGap={gaps.tight}
-            overDrag="vertical"
-            activeItemScale={1.02}
-            dragActivationDelay={0}
-            // A handle has no other job, so even a quick pull on it is a drag.
-            dragActivationFailOffset={reach.pitch}
-            scrollableRef={scroller}
-            data={views}
-            keyExtractor={(view) => view.block.id}
-            renderItem={row}
-            onDragEnd={({ key, fromIndex, toIndex }) => fromIndex !== toIndex && void move(key, toIndex)}
-          />
-        </Animated.ScrollView>
-      </GestureHandlerRootView>
+      <Down style={[column.padded, styles.bar]}>
+        <TimelineBar views={views} keyless />
+      </Down>
+      {painted ? (
+        <DraggableRows key={failures} views={views} drawRow={drawRow} onDrop={move} />
+      ) : (
+        <Down grow style={[column.padded, styles.clipped]}>
+          {views.map((view, index) => drawRow(view, index))}
+        </Down>
+      )}
     </Page>
   );
 }
 
-const styles = StyleSheet.create({
-  content: { gap: gaps.normal },
-  row: { flexDirection: 'row', alignItems: 'center', gap: gaps.hair, paddingRight: gaps.tight },
-  handle: { width: reach.normal, height: reach.pitch, alignItems: 'center', justifyContent: 'center' },
-  text: { gap: 0, paddingVertical: gaps.tight },
-});
+const styles = StyleSheet.create({ bar: { paddingBottom: gaps.tight }, clipped: { overflow: 'hidden' } });

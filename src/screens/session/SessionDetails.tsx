@@ -11,7 +11,8 @@ import { weekFor } from '@/store/newSession';
 import { ask } from '@/store/prompts';
 import { editSession } from '@/store/sessionEdits';
 import { deleteRecord } from '@/store/teamRecords';
-import type { Session, Team } from '@/types/records';
+import type { Session } from '@/types/records';
+import type { Team } from '@/types/team';
 import { NoteSheet } from './NoteSheet';
 
 /** What concerns the session as a whole: its date, its note, whether it is done, and deleting it. */

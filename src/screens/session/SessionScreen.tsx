@@ -8,6 +8,7 @@ import { ActionButton } from '@/components/kit/ActionButton';
 import { Callout } from '@/components/kit/Callout';
 import { Across, Down } from '@/components/kit/Flow';
 import { Page } from '@/components/kit/Page';
+import { usePainted } from '@/components/kit/useStaged';
 import { Remark } from '@/components/session/Remark';
 import { SessionBanner } from '@/components/session/SessionBanner';
 import { SessionOutline } from '@/components/session/SessionOutline';
@@ -45,6 +46,7 @@ export function SessionScreen({
   const { setScroller, setCard, jumpTo } = useBlockJump();
   const views = useBlockViews(session);
   const [refit, setRefit] = useState<Refitted | null>(null);
+  const painted = usePainted();
   const unknown = session.blocks.length - views.length;
   const hasRoom = session.blocks.length < LIMITS.blocks;
   const takesKeeperBlock =
@@ -123,7 +125,7 @@ export function SessionScreen({
         )}
         {takesKeeperBlock && <ActionButton label="Add keeper block" glyph={Hand} onPress={addKeepers} />}
       </Down>
-      <SessionDetails team={team} session={session} />
+      {painted && <SessionDetails team={team} session={session} />}
     </Page>
   );
 }

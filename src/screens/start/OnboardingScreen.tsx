@@ -7,7 +7,7 @@ import { pictures } from '@/components/pictures';
 import { Words } from '@/components/typography/Words';
 import { keys } from '@/database/keys';
 import { saveCoach } from '@/store/coach';
-import { nameSchema } from '@/types/records';
+import { nameSchema } from '@/types/fields';
 import { TrialTerms } from '../billing/TrialTerms';
 import { PhotoField } from '../common/PhotoField';
 import { useOnce } from '../common/useOnce';

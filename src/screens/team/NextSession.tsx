@@ -13,7 +13,8 @@ import { Words } from '@/components/typography/Words';
 import { planWeeks } from '@/engine/lookup';
 import { outOfSeasonNote, seasonWeek } from '@/engine/season';
 import { gaps } from '@/theme/measures';
-import type { Session, Team } from '@/types/records';
+import type { Session } from '@/types/records';
+import type { Team } from '@/types/team';
 
 interface Props {
   team: Team;

@@ -10,7 +10,7 @@ import { Panel } from '@/components/kit/Panel';
 import { Words } from '@/components/typography/Words';
 import { gaps } from '@/theme/measures';
 import { trainsKeepers } from '@/types/ageGroup';
-import type { Team } from '@/types/records';
+import type { Team } from '@/types/team';
 
 export function PitchTools({ team }: { team: Team }): ReactElement {
   const navigation = useNavigation();

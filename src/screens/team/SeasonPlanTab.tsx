@@ -10,7 +10,7 @@ import { WeekRow } from '@/components/team/WeekRow';
 import { planWeeks } from '@/engine/lookup';
 import { outOfSeasonNote, seasonOverview, seasonWeek } from '@/engine/season';
 import { useRecords } from '@/store/teamRecords';
-import type { Team } from '@/types/records';
+import type { Team } from '@/types/team';
 import { useToday } from '../common/useToday';
 
 export function SeasonPlanTab({ team: { id: teamId, ageGroup, seasonStart } }: { team: Team }): ReactElement {

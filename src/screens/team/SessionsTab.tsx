@@ -6,10 +6,12 @@ import { Down } from '@/components/kit/Flow';
 import { LongList } from '@/components/kit/LongList';
 import { PageBody } from '@/components/kit/PageBody';
 import { SectionTitle } from '@/components/kit/Section';
+import { useStaged } from '@/components/kit/useStaged';
 import { SessionRow } from '@/components/session/SessionRow';
 import { splitByToday } from '@/engine/session/order';
 import { useRecords } from '@/store/teamRecords';
-import type { Session, Team } from '@/types/records';
+import type { Session } from '@/types/records';
+import type { Team } from '@/types/team';
 import { DamageNotice } from '../common/DamageNotice';
 import { useToday } from '../common/useToday';
 import { NextSession } from './NextSession';
@@ -34,7 +36,7 @@ export function SessionsTab({ team }: { team: Team }): ReactElement {
       footer={<ActionButton label="Plan a session" glyph={Zap} weight="main" grow onPress={plan} />}
     >
       <LongList
-        data={rows}
+        data={useStaged(rows, 3)}
         keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}
         getItemType={(row) => typeof row}
         ListHeaderComponent={

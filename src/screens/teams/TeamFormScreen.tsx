@@ -12,7 +12,7 @@ import { newId } from '@/device/ids';
 import { ask } from '@/store/prompts';
 import { deleteTeam, saveTeam, useTeam } from '@/store/teams';
 import { AGE_GROUPS, ageLabel, trainsKeepers } from '@/types/ageGroup';
-import { teamFormSchema, type TeamForm } from '@/types/records';
+import { teamFormSchema, type TeamForm } from '@/types/team';
 import type { ScreenProps } from '@/types/routes';
 import { useDiscardGuard } from '../common/useDiscardGuard';
 import { useOnce } from '../common/useOnce';

@@ -10,7 +10,7 @@ import { Words } from '@/components/typography/Words';
 import { useCoach } from '@/store/coach';
 import { usePlayerCount } from '@/store/teamRecords';
 import { useTeams } from '@/store/teams';
-import type { Team } from '@/types/records';
+import type { Team } from '@/types/team';
 import type { ScreenProps } from '@/types/routes';
 import { TrialStatus } from '../billing/TrialStatus';
 import { DamageNotice } from '../common/DamageNotice';
