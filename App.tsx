@@ -7,6 +7,7 @@ import { warmUp } from '@/navigation/warmUp';
 import { StartUpSetback } from '@/screens/start/StartUpSetback';
 import { watchAccess } from '@/store/access';
 import { useStartUp } from '@/store/startUp';
+import { navySkin } from '@/theme/skins';
 
 function RunningApp(): ReactElement {
   useEffect(watchAccess, []);
@@ -21,7 +22,7 @@ function RunningApp(): ReactElement {
 export default function App(): ReactElement {
   const stage = useStartUp((state) => state.stage);
   return (
-    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+    <SafeAreaProvider initialMetrics={initialWindowMetrics} style={{ backgroundColor: navySkin.page }}>
       {stage === 'READY' ? <RunningApp /> : stage !== 'LOADING' && <StartUpSetback failure={stage} />}
       <PromptHost />
     </SafeAreaProvider>

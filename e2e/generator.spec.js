@@ -3,6 +3,7 @@ import {
   aTeam,
   blockTitles,
   button,
+  doubleTap,
   expect,
   launch,
   radio,
@@ -81,4 +82,15 @@ test('the coach chooses the age, date and theme, and is told when a session is l
   expect(await storedRecords(page, keyPatterns.session)).toMatchObject([
     { ageGroup: 'U7', date: '2027-03-10', seasonWeek: 2, theme: 'Finishing' },
   ]);
+});
+
+test('a double tap on Generate shows the preview and saves nothing, and Back leads to the inputs', async ({
+  page,
+}) => {
+  await launch(page, stored());
+  await tap(page, 'Plan next session');
+  await doubleTap(page, button(page, 'Generate'), button(page, 'Save'));
+  await tap(page, 'Back');
+  await expect(button(page, 'Generate')).toBeVisible();
+  expect(await storedRecords(page, keyPatterns.session)).toEqual([]);
 });

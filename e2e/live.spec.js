@@ -6,6 +6,7 @@ import {
   aTeam,
   button,
   DAY,
+  doubleTap,
   expect,
   field,
   heading,
@@ -251,5 +252,20 @@ test('a started run is resumed and finished after the trial ends, and the next s
   await openSession(page);
   await tap(page, 'Live');
   await expect(button(page, 'Subscribe')).toBeVisible();
+  expect(await sessionsIn(page)).toMatchObject([{ status: 'DONE' }]);
+});
+
+test('a double tap on Start does not skip the first block', async ({ page }) => {
+  await openLive(page);
+  await doubleTap(page, button(page, 'Start'), timer(page));
+  await expect(timer(page)).toHaveText(/^9:/);
+});
+
+test('ticking a running session done ends its run', async ({ page }) => {
+  await start(page);
+  await leave(page);
+  await page.clock.resume();
+  await page.getByRole('checkbox', { name: 'Done' }).click();
+  await expect.poll(() => runsIn(page)).toEqual([]);
   expect(await sessionsIn(page)).toMatchObject([{ status: 'DONE' }]);
 });

@@ -8,11 +8,15 @@ const [application] = manifest.application;
 
 test('the app asks only for permissions that it uses', () => {
   const asked = manifest['uses-permission'].filter(({ $ }) => $['tools:node'] !== 'remove');
-  // For the purchase check, the whistle and haptics. The image picker's own manifest adds the camera.
-  expect(asked.map(({ $ }) => $['android:name'].split('.').at(-1)).sort()).toEqual([
+  // For the purchase check, the whistle and haptics. The image picker's own manifest adds the camera,
+  // which needs storage up to Android 9.
+  const named = ({ $ }) =>
+    [$['android:name'].split('.').at(-1), $['android:maxSdkVersion'] ?? []].flat().join(' to API ');
+  expect(asked.map(named).sort()).toEqual([
     'INTERNET',
     'MODIFY_AUDIO_SETTINGS',
     'VIBRATE',
+    'WRITE_EXTERNAL_STORAGE to API 28',
   ]);
   expect(
     Object.keys(ios.infoPlist)

@@ -121,3 +121,13 @@ test('a match clock that cannot be read is not taken for a new one', async () =>
   await expect(app.openMatchClock('team1')).rejects.toThrow();
   expect(app.useMatchClocks.getState()).toEqual({});
 });
+
+test('a run that reached its end unseen is marked done, unasked, when the next one starts', async () => {
+  const { device } = await running();
+  jest.setSystemTime(NOW + 2 * DAY);
+  const app = await open(device);
+  const next = aSession({ id: 'next' });
+  await app.saveRecord('team1', 'sessions', next);
+  await app.startRun(next);
+  expect([statusOn(device), app.useLive.getState().run.sessionId]).toEqual(['DONE', 'next']);
+});

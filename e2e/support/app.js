@@ -60,3 +60,14 @@ export async function openSession(page, teamName) {
 }
 
 export const blockTitles = (page) => shown(page, 'block').getByRole('heading', { level: 3 });
+
+/** With the clock stopped, taps right of a control's middle, and again at that spot once `next` has appeared. */
+export async function doubleTap(page, control, next) {
+  const { x, y, width, height } = await control.boundingBox();
+  const click = () => page.mouse.click(x + 0.6 * width, y + height / 2);
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 60_000);
+  await click();
+  await expect(next).toBeVisible();
+  await click();
+  await page.clock.resume();
+}

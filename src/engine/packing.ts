@@ -7,7 +7,7 @@ type Kind = MaterialCount['kind'];
 const KINDS: Kind[] = ['CONE', 'BIB', 'BALL', 'GOAL', 'POLE'];
 
 /** How many of a thing one exercise needs for all its grids. */
-export function kitNeeded({ exercise, grids }: Pick<BlockView, 'exercise' | 'grids'>, kind: Kind): number {
+function kitNeeded({ exercise, grids }: Pick<BlockView, 'exercise' | 'grids'>, kind: Kind): number {
   const players = grids.reduce((sum, size) => sum + size, 0);
   return exercise.materials
     .filter((item) => item.kind === kind)

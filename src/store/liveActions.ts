@@ -2,12 +2,11 @@ import { catalog } from '@/catalog';
 import { keys } from '@/database/keys';
 import { newTimeline, replan, resume, type Plan } from '@/engine/live/timeline';
 import { findExercise } from '@/engine/lookup';
-import { markDone } from '@/engine/session/editing';
 import type { Session } from '@/types/records';
 import { passGate } from './access';
-import { dropRun, isAbandoned, runOf, useLive } from './liveRun';
+import { closeRun, dropRun, hasRunOut, isAbandoned, runOf, useLive } from './liveRun';
 import { ask } from './prompts';
-import { changeRecord, currentRecords } from './teamRecords';
+import { currentRecords } from './teamRecords';
 import { currentTeam } from './teams';
 import { storeClock, timekeeper } from './timekeeper';
 
@@ -32,6 +31,7 @@ export const driveRun = timekeeper({
 async function mayReplaceRun(): Promise<boolean> {
   const { run } = useLive.getState();
   if (!run || isAbandoned(run)) return true;
+  if (hasRunOut(run)) return closeRun({ teamId: run.teamId, id: run.sessionId });
   return ask({
     title: 'Another session is still live',
     message: `Starting this one stops the session of ${currentTeam(run.teamId)?.name}, without marking it done.`,
@@ -56,11 +56,4 @@ export function setWaits(session: Session, waits: boolean): void {
   useLive.setState({ waits });
   storeClock(keys.liveOptions, { waits });
   if (runOf(useLive.getState(), session)) driveRun((timeline) => ({ ...timeline, waits }));
-}
-
-/** Marks the session of a finished run done. The run goes last, so Home offers again a finish that was cut off. */
-export async function closeRun(session: Pick<Session, 'id' | 'teamId'>): Promise<boolean> {
-  const saved = await changeRecord(session.teamId, 'sessions', session.id, (each) => markDone(each, true));
-  if (saved && runOf(useLive.getState(), session)) await dropRun();
-  return saved;
 }

@@ -1,10 +1,12 @@
 import { create } from 'zustand';
 import { keyPatterns, keys, orphanTest } from '@/database/keys';
 import { readRecord, readRecords, removeRecord } from '@/database/records';
+import { catchUp, standingOf } from '@/engine/live/timeline';
+import { markDone } from '@/engine/session/editing';
 import type { Session } from '@/types/records';
 import { liveOptionsSchema, liveRunSchema, type LiveRun } from '@/types/timeline';
 import { commit } from './saving';
-import { useOpenTeams } from './teamRecords';
+import { changeRecord, useOpenTeams } from './teamRecords';
 import { currentTeam, useTeams } from './teams';
 
 interface Live {
@@ -56,4 +58,14 @@ export async function dropRun(): Promise<void> {
   if (!run) return;
   useLive.setState({ run: undefined });
   await commit(() => removeRecord(keys.liveRun(run.teamId, run.sessionId)));
+}
+
+export const hasRunOut = ({ timeline }: LiveRun): boolean =>
+  standingOf(catchUp(timeline, Date.now()).timeline) === 'OVER';
+
+/** Marks a session done and ends its run, if it has one. The run goes last, so Home offers again a finish that was cut off. */
+export async function closeRun(session: Pick<Session, 'id' | 'teamId'>): Promise<boolean> {
+  const saved = await changeRecord(session.teamId, 'sessions', session.id, (each) => markDone(each, true));
+  if (saved && runOf(useLive.getState(), session)) await dropRun();
+  return saved;
 }

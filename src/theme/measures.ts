@@ -1,4 +1,4 @@
-export const gaps = { hair: 4, tight: 8, snug: 12, normal: 16, wide: 24, vast: 32 } as const;
+export const gaps = { hair: 4, tight: 8, snug: 12, normal: 16, wide: 24 } as const;
 export const corners = { control: 10, card: 12, pill: 999 } as const;
 
 /** The smallest side of something to tap: while planning, and with wet fingers on the pitch. */

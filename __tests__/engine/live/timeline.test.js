@@ -115,6 +115,14 @@ describe('an edit during a run', () => {
     expect([timeline.index, countdown(timeline)]).toEqual([index, left]);
   });
 
+  test.each([
+    ['a later block moved up is played now', [a, c, b], [c, b]],
+    ['a played block moved down is not played again', [b, a, c], [b, c]],
+  ])('%s', (_, plan, toPlay) => {
+    const { parts, index } = replan(replan(inSecond, plan), plan);
+    expect(parts.slice(index).map(({ id }) => id)).toEqual(toPlay.map(({ id }) => id));
+  });
+
   test('ends the run when nothing is left to play', () => {
     expect(standingOf(replan(inSecond, [a]))).toBe('OVER');
   });

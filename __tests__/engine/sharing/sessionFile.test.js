@@ -178,8 +178,17 @@ test.each([
   ['noah rests today', 1],
   ['Watch Visser’s ankle', 1],
   ['让小明守门', 1],
+  ['Zoe is injured', 1],
+  ['jan in goal', 1],
+  ['Unload the van', 0],
   ['Balance on the left', 0],
 ])('the note "%s" names %i players', (note, withheld) => {
-  const result = withoutNamedNotes({ ...usual, note }, ['Noah Visser', 'Lance', '小明']);
+  const result = withoutNamedNotes({ ...usual, note }, [
+    'Noah Visser',
+    'Lance',
+    'Zoë',
+    'Pieter Jan van Dam',
+    '小明',
+  ]);
   expect(result).toMatchObject({ withheld, session: { note: withheld ? '' : note } });
 });

@@ -1,7 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { BackHandler, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { gaps } from '@/theme/measures';
 import { GlyphButton } from '../kit/ActionButton';
 import { Words } from '../typography/Words';
@@ -19,6 +19,14 @@ interface Props {
 export function PlayersView({ intent, children, aside, onClose }: Props): ReactElement {
   const { width, height } = useWindowDimensions();
   const wide = width > height;
+  useEffect(() => {
+    if (Platform.OS !== 'android') return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onClose();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onClose]);
   return (
     <View style={[styles.view, wide && styles.row]}>
       <StatusBar hidden />

@@ -7,6 +7,7 @@ import { useSkin } from '../typography/skin';
 import { Words } from '../typography/Words';
 import { Across, Down } from './Flow';
 import { Glyph, type GlyphShape } from './Glyph';
+import { useAnnounced } from './useAnnounced';
 
 interface Props {
   tone?: 'soft' | 'accent' | 'caution' | 'danger';
@@ -19,6 +20,7 @@ interface Props {
 /** A remark set apart from the page. The danger tone is announced as an alert. */
 export function Callout({ tone = 'soft', glyph, title, text, children }: Props): ReactElement {
   const skin = useSkin();
+  useAnnounced(tone === 'danger' ? text : undefined);
   const paint = { backgroundColor: skin.raised, borderColor: tone === 'soft' ? skin.hairline : skin[tone] };
   return (
     <Across top role={tone === 'danger' ? 'alert' : undefined} style={[styles.callout, paint]}>

@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { clearFlash, type Flash } from '@/store/prompts';
 import { COLUMN_WIDTH, corners, gaps, reach } from '@/theme/measures';
@@ -8,6 +8,7 @@ import { useSkin } from '../typography/skin';
 import { Words } from '../typography/Words';
 import { GlyphButton } from './ActionButton';
 import { Across, Down } from './Flow';
+import { useAnnounced } from './useAnnounced';
 
 const SHOWN_MS = 3500;
 
@@ -15,8 +16,8 @@ const SHOWN_MS = 3500;
 export function FlashBar({ flash }: { flash: Flash }): ReactElement {
   const skin = useSkin();
   const { top } = useSafeAreaInsets();
+  useAnnounced(flash.text);
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(flash.text);
     if (flash.problem) return undefined;
     const timer = setTimeout(clearFlash, SHOWN_MS);
     return () => clearTimeout(timer);

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Words } from '../typography/Words';
 import { Down } from './Flow';
+import { useAnnounced } from './useAnnounced';
 
 export interface FieldText {
   label: string;
@@ -15,6 +16,7 @@ export function Labelled({
   error,
   children,
 }: FieldText & { children: ReactNode }): ReactElement {
+  useAnnounced(error && `${label}: ${error}`);
   return (
     <Down>
       <Words as="overline" tone="soft">

@@ -11,15 +11,20 @@ interface Props {
   children: ReactNode;
   /** Drawn over the sheet, inside the same native window. */
   above?: ReactNode;
+  /** Dismisses it while it is still rendered. iOS then calls `onGone`. */
+  leaving?: boolean;
+  onGone?: () => void;
 }
 
 /** A sheet at the bottom of a dimmed screen, within thumb's reach and clear of the keyboard. */
-export function Overlay({ name, onClose, children, above }: Props): ReactElement {
+export function Overlay({ name, onClose, children, above, leaving, onGone }: Props): ReactElement {
   const skin = useSkin();
   const insets = useSafeAreaInsets();
   return (
     <Modal
       transparent
+      visible={!leaving}
+      onDismiss={onGone}
       statusBarTranslucent
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}

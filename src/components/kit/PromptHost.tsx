@@ -2,10 +2,8 @@ import { useEffect, useId, type ReactElement } from 'react';
 import { create } from 'zustand';
 import { usePrompts } from '@/store/prompts';
 import { SkinContext, useFrontSkin } from '../typography/skin';
-import { Words } from '../typography/Words';
-import { ActionButton } from './ActionButton';
 import { FlashBar } from './FlashBar';
-import { Overlay } from './Overlay';
+import { QuestionDialog } from './QuestionDialog';
 
 // A native modal covers the app and only it can present another, so each sheet has a host and the latest shows.
 const useHosts = create<{ hosts: string[] }>(() => ({ hosts: [] }));
@@ -25,20 +23,7 @@ export function PromptHost(): ReactElement | null {
   return (
     <SkinContext value={skin}>
       {flash && <FlashBar flash={flash} />}
-      {question && (
-        <Overlay name={question.title} onClose={() => question.answer(false)}>
-          <Words as="heading" role="heading">
-            {question.title}
-          </Words>
-          {question.message ? <Words tone="soft">{question.message}</Words> : null}
-          <ActionButton
-            label={question.yes}
-            weight={question.destructive ? 'danger' : 'main'}
-            onPress={() => question.answer(true)}
-          />
-          <ActionButton label={question.no ?? 'Cancel'} onPress={() => question.answer(false)} />
-        </Overlay>
-      )}
+      {question && <QuestionDialog key={question.title} question={question} onAnswer={question.answer} />}
     </SkinContext>
   );
 }

@@ -23,7 +23,7 @@ export function PitchKey({ label, caption = label, glyph, fill, ...tappable }: P
   const tone = fill ? 'onAccent' : 'ink';
   const paint = { backgroundColor: skin[fill ?? 'raised'], borderColor: skin[fill ?? 'hairline'] };
   return (
-    <Tappable aria-label={label} {...tappable} style={[styles.key, paint]}>
+    <Tappable wary aria-label={label} {...tappable} style={[styles.key, paint]}>
       <Glyph shape={glyph} tone={tone} size={26} />
       <Words as="smallStrong" tone={tone} numberOfLines={1} allowFontScaling={false}>
         {caption}

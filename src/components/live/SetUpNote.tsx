@@ -1,7 +1,7 @@
 import TrafficCone from 'lucide-react-native/icons/traffic-cone';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { kitLine, kitNeeded } from '@/engine/packing';
+import { kitLine, kitOfBlock } from '@/engine/packing';
 import { sizeLine } from '@/engine/paces';
 import { gridLine, playOnLine } from '@/engine/session/phrases';
 import type { BlockView } from '@/engine/session/views';
@@ -21,8 +21,7 @@ interface Props {
 /** What to lay out for a block. */
 export function SetUpNote({ title, view, paceMetres, ahead }: Props): ReactElement {
   const { exercise } = view;
-  const kinds = [...new Set(exercise.materials.map(({ kind }) => kind))];
-  const kit = kinds.map((kind) => kitLine({ kind, qty: kitNeeded(view, kind) })).join(', ');
+  const kit = kitOfBlock(view).map(kitLine).join(', ');
   return (
     <Callout tone="caution" glyph={TrafficCone} title={title}>
       <Words>{gridLine(view)}</Words>

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
-import { Image, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { shortDay } from '@/engine/days';
-import { gaps } from '@/theme/measures';
 import type { Session } from '@/types/records';
-import { Across, Down } from '../kit/Flow';
-import { Panel } from '../kit/Panel';
+import { Across } from '../kit/Flow';
+import { PictureRow } from '../kit/PictureRow';
 import { Tag } from '../kit/Tag';
 import { sessionPicture } from '../pictures';
 import { Words } from '../typography/Words';
@@ -22,27 +21,19 @@ export const StatusTag = ({ status }: Pick<Session, 'status'>): ReactElement => 
 
 export function SessionRow({ session, onPress }: { session: Session; onPress: () => void }): ReactElement {
   return (
-    <Panel flush onPress={onPress} style={styles.row} testID="session-row">
-      <Image source={sessionPicture(session)} aria-hidden style={styles.picture} />
-      <Down grow style={styles.text}>
-        <Across style={styles.top}>
-          <Words as="overline" tone="soft">
-            {shortDay(session.date)}
-          </Words>
-          <StatusTag status={session.status} />
-        </Across>
-        <Words as="strong">{session.kind === 'KEEPER' ? `Keepers: ${session.theme}` : session.theme}</Words>
-        <Words as="small" tone="soft">
-          {sessionFacts(session)}
+    <PictureRow picture={sessionPicture(session)} onPress={onPress} testID="session-row">
+      <Across style={styles.top}>
+        <Words as="overline" tone="soft">
+          {shortDay(session.date)}
         </Words>
-      </Down>
-    </Panel>
+        <StatusTag status={session.status} />
+      </Across>
+      <Words as="strong">{session.kind === 'KEEPER' ? `Keepers: ${session.theme}` : session.theme}</Words>
+      <Words as="small" tone="soft">
+        {sessionFacts(session)}
+      </Words>
+    </PictureRow>
   );
 }
 
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', paddingLeft: 76 },
-  picture: { position: 'absolute', left: 0, width: 76, height: '100%' },
-  text: { gap: 0, padding: gaps.snug },
-  top: { justifyContent: 'space-between' },
-});
+const styles = StyleSheet.create({ top: { justifyContent: 'space-between' } });

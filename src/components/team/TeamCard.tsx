@@ -10,6 +10,7 @@ import { ActionButton, GlyphButton } from '../kit/ActionButton';
 import { Across } from '../kit/Flow';
 import { Panel } from '../kit/Panel';
 import { PictureBanner } from '../kit/PictureBanner';
+import { PictureRow } from '../kit/PictureRow';
 import { Tappable } from '../kit/Tappable';
 import { teamPicture } from '../pictures';
 import { Words } from '../typography/Words';
@@ -20,15 +21,26 @@ interface Props {
   onOpen: () => void;
   onPlan: () => void;
   onEdit: () => void;
+  /** One row, for a club's long list. */
+  compact: boolean;
 }
 
-export function TeamCard({ team, playerCount, onOpen, onPlan, onEdit }: Props): ReactElement {
+export function TeamCard({ team, playerCount, onOpen, onPlan, onEdit, compact }: Props): ReactElement {
+  const facts = `${ageLabel(team.ageGroup)} · ${counted(playerCount, 'player')}`;
+  if (compact) {
+    return (
+      <PictureRow picture={teamPicture(team.ageGroup)} onPress={onOpen}>
+        <Words as="strong">{team.name}</Words>
+        <Words tone="soft">{facts}</Words>
+      </PictureRow>
+    );
+  }
   return (
     <Panel flush>
       <Tappable onPress={onOpen}>
         <PictureBanner picture={teamPicture(team.ageGroup)} square>
           <Words as="heading">{team.name}</Words>
-          <Words>{`${ageLabel(team.ageGroup)} · ${counted(playerCount, 'player')}`}</Words>
+          <Words>{facts}</Words>
         </PictureBanner>
       </Tappable>
       <Across style={styles.actions}>

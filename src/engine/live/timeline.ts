@@ -87,16 +87,20 @@ export const addTime = (timeline: Timeline): Timeline =>
     ? changePart(timeline, ({ added }) => ({ added: added + EXTRA_MINUTES * MINUTE }))
     : timeline;
 
-/** Follows an edited plan. Each part keeps its time, and a removed current part hands over to the next that is left. */
+/**
+ * Follows an edited plan. Each part keeps its time. What lay behind the current part stays behind, and the rest
+ * is played in the plan's order, so reordering neither replays nor drops a part.
+ */
 export function replan(timeline: Timeline, plan: Plan): Timeline {
   if (!currentPart(timeline)) return timeline;
-  const placeOf = ({ id }: Part): number => plan.findIndex((each) => each.id === id);
-  const index = timeline.parts
-    .slice(timeline.index)
-    .map(placeOf)
-    .find((place) => place >= 0);
-  if (index === undefined) return finish(timeline);
-  return { ...timeline, parts: partsFor(plan, timeline.parts), index };
+  const oldPlace = ({ id }: Plan[number]): number => timeline.parts.findIndex((part) => part.id === id);
+  const first = plan.findIndex((part) => oldPlace(part) >= timeline.index);
+  if (first < 0) return finish(timeline);
+  const isBehind = (part: Plan[number], place: number): boolean =>
+    place < first || (oldPlace(part) >= 0 && oldPlace(part) < timeline.index);
+  const behind = plan.filter(isBehind);
+  const ahead = plan.filter((part, place) => !isBehind(part, place));
+  return { ...timeline, parts: partsFor([...behind, ...ahead], timeline.parts), index: behind.length };
 }
 
 /**

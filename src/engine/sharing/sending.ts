@@ -12,16 +12,28 @@ export function fileNameFor(teamName: string, { theme, date }: Session, extensio
   return `${title || 'Session'} ${date}.${extension}`;
 }
 
+const folded = (text: string): string =>
+  text
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '');
+
 function mentions(note: string, name: string): boolean {
-  const noted = wordsOf(note.toLowerCase());
-  const parts = wordsOf(name.toLowerCase()).filter((part) => part.length > 1 && !/^\d+$/.test(part));
+  const noted = wordsOf(folded(note));
+  const words = wordsOf(name).filter((word) => word.length > 1 && !/^\d+$/.test(word));
+  // A middle word in lower case, such as "van" or "de", is no name.
+  const parts = words.filter(
+    (word, index) => index === 0 || index === words.length - 1 || word !== word.toLowerCase(),
+  );
   // Scripts without capitals may also have no spaces between words.
-  const appears = (part?: string): boolean =>
-    !!part && (part === part.toUpperCase() ? note.includes(part) : noted.includes(part));
-  return appears(parts[0]) || appears(parts.at(-1));
+  return parts.some((part) =>
+    part.toLowerCase() === part.toUpperCase()
+      ? note.includes(part)
+      : wordsOf(folded(part)).every((word) => noted.includes(word)),
+  );
 }
 
-/** The session without the notes that hold a player's first or last name, and how many those were. */
+/** The session without the notes that hold any part of a player's name, and how many those were. */
 export function withoutNamedNotes(
   session: Session,
   playerNames: readonly string[],

@@ -1,3 +1,4 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useCallback, useState, type ReactElement } from 'react';
 import { catalog } from '@/catalog';
@@ -47,6 +48,12 @@ export function SessionPreview({ team, inputs, first, onChangeInputs, onSaved }:
     outOfSeasonNote(team.seasonStart, session.date, planWeeks(catalog, session.ageGroup).length),
   ];
 
+  const navigation = useNavigation();
+  // Every way back leads to the inputs. Saving replaces the screen.
+  usePreventRemove(true, ({ data: { action } }) =>
+    action.type === 'REPLACE' ? navigation.dispatch(action) : onChangeInputs(),
+  );
+
   const keepToggle = useCallback(
     ({ exercise: { id } }: BlockView) => (
       <ToggleRow
@@ -76,17 +83,16 @@ export function SessionPreview({ team, inputs, first, onChangeInputs, onSaved }:
       scrollerRef={setScroller}
       title="Preview"
       subtitle={team.name}
-      onBack={onChangeInputs}
       actions={<ActionButton label="Change" weight="quiet" onPress={onChangeInputs} />}
       footer={
         <>
-          <ActionButton label="Regenerate" glyph={RefreshCw} grow locked={locked} onPress={regenerate} />
-          <ActionButton label="Save" weight="main" grow onPress={save} />
+          <ActionButton label="Regenerate" wary glyph={RefreshCw} grow locked={locked} onPress={regenerate} />
+          <ActionButton label="Save" wary weight="main" grow onPress={save} />
         </>
       }
     >
       <SessionBanner session={session} />
-      <TimelineBar views={views} keyless />
+      <TimelineBar views={views} />
       <SessionOutline views={views} onPick={jumpTo} />
       <WeekFocus session={session} />
       {notes.map((note) => (note ? <Callout key={note} text={note} /> : null))}

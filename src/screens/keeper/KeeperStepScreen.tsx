@@ -73,7 +73,7 @@ function StepPage({
           />
         )}
       </Panel>
-      <TimelineBar views={views} keyless />
+      <TimelineBar views={views} />
       <SessionOutline views={views} onPick={jumpTo} />
       <SessionBlocks onCard={setCard} views={views} />
       {sheet === 'plan' && <PlanKeepersSheet {...sheetProps} draft={draft} />}

@@ -49,6 +49,7 @@ export function LiveRunning({
       ({ run }) =>
         run && {
           blockId: currentPart(run.timeline)?.id,
+          nextId: run.timeline.parts[run.timeline.index + 1]?.id,
           place: placeLine(run.timeline),
           standing: standingOf(run.timeline),
           closing: inLastMinute(run.timeline),
@@ -57,8 +58,7 @@ export function LiveRunning({
   );
   useEffect(() => void scroller.current?.scrollTo({ y: 0, animated: false }), [now?.blockId, now?.closing]);
 
-  const index = views.findIndex(({ block }) => block.id === now?.blockId);
-  const [view, next] = [views[index], views[index + 1]];
+  const [view, next] = [now?.blockId, now?.nextId].map((id) => views.find(({ block }) => block.id === id));
   if (!now || !view) return null;
   const { exercise, block } = view;
 

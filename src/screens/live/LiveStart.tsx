@@ -50,7 +50,7 @@ export function LiveStart({ session, teamName }: { session: Session; teamName: s
       <Words as="heading" role="heading" aria-level={2}>
         {`${counted(views.length, 'block')}, ${minutes} min`}
       </Words>
-      <TimelineBar views={views} keyless />
+      <TimelineBar views={views} />
       <Callout
         glyph={Moon}
         title="A locked phone cannot whistle"

@@ -9,7 +9,7 @@ import { Panel } from '@/components/kit/Panel';
 import { Words } from '@/components/typography/Words';
 import { minutesPlayed } from '@/engine/live/readings';
 import { signedLevel, stageName } from '@/engine/session/phrases';
-import { closeRun } from '@/store/liveActions';
+import { closeRun } from '@/store/liveRun';
 import { editSession } from '@/store/sessionEdits';
 import type { Session } from '@/types/records';
 import type { Timeline } from '@/types/timeline';

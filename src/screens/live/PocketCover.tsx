@@ -36,6 +36,7 @@ export function PocketCover({ over, onLeave }: { over: boolean; onLeave: () => v
         onLongPress={leave}
         accessibilityActions={[{ name: 'activate' }]}
         onAccessibilityAction={leave}
+        onAccessibilityTap={leave}
         style={styles.unlock}
       >
         <Glyph shape={LockOpen} size={28} />

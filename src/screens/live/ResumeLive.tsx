@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Check from 'lucide-react-native/icons/check';
 import Play from 'lucide-react-native/icons/play';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
@@ -8,7 +9,7 @@ import { Panel } from '@/components/kit/Panel';
 import { Words } from '@/components/typography/Words';
 import { runLine } from '@/engine/live/readings';
 import { catchUp } from '@/engine/live/timeline';
-import { useLive, useRunOwners } from '@/store/liveRun';
+import { closeRun, hasRunOut, useLive, useRunOwners } from '@/store/liveRun';
 import { navySkin } from '@/theme/skins';
 import { stopIfSure } from './stopIfSure';
 
@@ -17,6 +18,7 @@ export function ResumeLive(): ReactElement | null {
   const navigation = useNavigation();
   const owners = useRunOwners();
   const line = useLive(({ run }) => run && runLine(catchUp(run.timeline, Date.now()).timeline));
+  const over = useLive(({ run }) => !!run && hasRunOut(run));
   if (!owners) return null;
   const { teamName, ...params } = owners;
   return (
@@ -36,7 +38,15 @@ export function ResumeLive(): ReactElement | null {
           grow
           onPress={() => navigation.navigate('Live', params)}
         />
-        <GlyphButton label="Stop without finishing" glyph={X} onPress={stopIfSure} />
+        {over ? (
+          <GlyphButton
+            label="Mark done"
+            glyph={Check}
+            onPress={() => closeRun({ teamId: params.teamId, id: params.sessionId })}
+          />
+        ) : (
+          <GlyphButton label="Stop without finishing" glyph={X} onPress={stopIfSure} />
+        )}
       </Across>
     </Panel>
   );

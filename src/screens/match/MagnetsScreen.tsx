@@ -1,3 +1,5 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { holdAwake } from '@/device/screen';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ActionButton } from '@/components/kit/ActionButton';
@@ -16,7 +18,10 @@ import { FormationsSheet } from './FormationsSheet';
 import { SaveFormationSheet } from './SaveFormationSheet';
 import { useMagnetBoard } from './useMagnetBoard';
 
+const stayAwake = (): (() => void) => holdAwake('magnets');
+
 export function MagnetsScreen({ navigation, team }: TeamScreenProps<'Magnets'>): ReactElement {
+  useFocusEffect(stayAwake);
   const { board, source, unsaved, picked, pick, edit, show, saveAs } = useMagnetBoard(team.id);
   const roster = useRecords(team.id, 'players');
   const [sheet, setSheet] = useState<'save' | 'load'>();

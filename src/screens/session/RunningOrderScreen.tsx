@@ -88,7 +88,7 @@ export function RunningOrderScreen({
       footer={<ActionButton label="Done" weight="main" grow onPress={navigation.goBack} />}
     >
       <Down style={[column.padded, styles.bar]}>
-        <TimelineBar views={views} keyless />
+        <TimelineBar views={views} />
       </Down>
       {painted ? (
         <DraggableRows key={failures} views={views} drawRow={drawRow} onDrop={move} />

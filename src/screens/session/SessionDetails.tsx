@@ -7,6 +7,7 @@ import { DayField } from '@/components/kit/DayField';
 import { ToggleRow } from '@/components/kit/ToggleRow';
 import { longDay } from '@/engine/days';
 import { markDone } from '@/engine/session/editing';
+import { closeRun, runOf, useLive } from '@/store/liveRun';
 import { weekFor } from '@/store/newSession';
 import { ask } from '@/store/prompts';
 import { editSession } from '@/store/sessionEdits';
@@ -44,7 +45,11 @@ export function SessionDetails({ team, session }: { team: Team; session: Session
         label="Done"
         hint="Later sessions build on the ones that are done."
         value={session.status === 'DONE'}
-        onChange={(done) => editSession(session, (current) => markDone(current, done))}
+        onChange={(done) =>
+          done && runOf(useLive.getState(), session)
+            ? closeRun(session)
+            : editSession(session, (current) => markDone(current, done))
+        }
       />
       <ActionButton label="Session note" glyph={NotebookPen} onPress={() => setWriting(true)} />
       <ActionButton label="Delete" glyph={Trash} weight="danger" onPress={remove} />

@@ -84,7 +84,7 @@ export function SessionScreen({
       <SessionBanner session={session} />
       <Down>
         <TotalTime session={session} />
-        <TimelineBar views={views} keyless />
+        <TimelineBar views={views} />
         <SessionOutline views={views} onPick={jumpTo} />
       </Down>
       <WeekFocus session={session} />

@@ -87,7 +87,7 @@ export function ReceivedPreview({ received, onSaved }: Props): ReactElement {
       ))}
       {team && !savable && <ActionButton label="Add a team" glyph={Plus} onPress={addTeam} />}
       {savable && <DayField label="Date" value={date} onChange={setDate} />}
-      <TimelineBar views={views} keyless />
+      <TimelineBar views={views} />
       <SessionOutline views={views} onPick={jumpTo} />
       {session.note ? <Callout glyph={NotebookPen} text={session.note} /> : null}
       <SessionBlocks

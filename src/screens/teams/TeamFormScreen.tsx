@@ -6,7 +6,6 @@ import { ActionButton } from '@/components/kit/ActionButton';
 import { DayField } from '@/components/kit/DayField';
 import { Page } from '@/components/kit/Page';
 import { PillGroup } from '@/components/kit/PillGroup';
-import { TextField } from '@/components/kit/TextField';
 import { ToggleRow } from '@/components/kit/ToggleRow';
 import { newId } from '@/device/ids';
 import { ask } from '@/store/prompts';
@@ -14,6 +13,7 @@ import { deleteTeam, saveTeam, useTeam } from '@/store/teams';
 import { AGE_GROUPS, ageLabel, trainsKeepers } from '@/types/ageGroup';
 import { teamFormSchema, type TeamForm } from '@/types/team';
 import type { ScreenProps } from '@/types/routes';
+import { FormText } from '../common/FormText';
 import { useDiscardGuard } from '../common/useDiscardGuard';
 import { useOnce } from '../common/useOnce';
 import { useToday } from '../common/useToday';
@@ -58,20 +58,7 @@ export function TeamFormScreen({ navigation, route: { params } }: ScreenProps<'T
       title={params.teamId ? 'Edit team' : 'New team'}
       footer={<ActionButton label="Save" weight="main" grow onPress={() => save()} />}
     >
-      <Controller
-        control={control}
-        name="name"
-        render={({ field: { ref, value, onChange }, fieldState: { error } }) => (
-          <TextField
-            ref={ref}
-            label="Team name"
-            value={value}
-            onChangeText={onChange}
-            error={error?.message}
-            autoCapitalize="words"
-          />
-        )}
-      />
+      <FormText control={control} name="name" label="Team name" autoCapitalize="words" />
       <Controller
         control={control}
         name="ageGroup"

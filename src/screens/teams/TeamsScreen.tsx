@@ -18,13 +18,21 @@ import { ResumeLive } from '../live/ResumeLive';
 import { SettingsButton } from '../profile/SettingsButton';
 import { OpenSharedButton } from '../sharing/OpenSharedButton';
 
+/** More teams than this are listed as rows. */
+const MOST_CARDS = 4;
+
 type Props = ScreenProps<'Teams'>;
 
-function TeamEntry({ team, navigation }: Pick<Props, 'navigation'> & { team: Team }): ReactElement {
+function TeamEntry({
+  team,
+  navigation,
+  compact,
+}: Pick<Props, 'navigation'> & { team: Team; compact: boolean }): ReactElement {
   const params = { teamId: team.id };
   return (
     <TeamCard
       team={team}
+      compact={compact}
       playerCount={usePlayerCount(team.id)}
       onOpen={() => navigation.navigate('Team', params)}
       onPlan={() => navigation.navigate('Generator', params)}
@@ -36,7 +44,8 @@ function TeamEntry({ team, navigation }: Pick<Props, 'navigation'> & { team: Tea
 export function TeamsScreen({ navigation }: Props): ReactElement {
   const name = useCoach(({ coach }) => coach?.name);
   const teams = useTeams((state) => state.teams);
-  const shown = useStaged(teams, 3);
+  const compact = teams.length > MOST_CARDS;
+  const shown = useStaged(teams, 8);
   const addTeam = (): void => navigation.navigate('TeamForm', {});
   return (
     <Page title="Teams" subtitle={name && `Coach ${name}`} actions={<SettingsButton />}>
@@ -44,7 +53,7 @@ export function TeamsScreen({ navigation }: Props): ReactElement {
       <DamageNotice />
       <TrialStatus />
       {shown.map((team) => (
-        <TeamEntry key={team.id} team={team} navigation={navigation} />
+        <TeamEntry key={team.id} team={team} navigation={navigation} compact={compact} />
       ))}
       {teams.length === 0 ? (
         <>
