@@ -49,7 +49,7 @@ test('the generator remembers its inputs, and a changed keeper track is the defa
   const app = await opened();
   const starting = () => app.startingInputs(app.currentTeam('team1'), '2027-03-01');
   expect(starting()).toMatchObject({ playerCount: 12, minutes: 60, keeperBlock: false });
-  await app.previewSession(aTeam(), { ...starting(), playerCount: 17, minutes: 75 });
+  await app.rememberInputs('team1', { ...starting(), playerCount: 17, minutes: 75 });
   await app.saveTeam('team1', aTeam({ keeperTrack: true }));
   expect(starting()).toMatchObject({ playerCount: 17, minutes: 75, keeperBlock: true });
 });

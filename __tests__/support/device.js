@@ -2,6 +2,7 @@
 import { catalog } from '@/catalog';
 
 const zod = jest.requireActual('zod');
+const zodMini = jest.requireActual('zod/mini');
 const reactNative = jest.requireActual('react-native');
 const WRITES = ['setItem', 'removeItem', 'multiRemove'];
 
@@ -41,6 +42,7 @@ export function aDevice(entries = {}) {
       jest.doMock('@react-native-async-storage/async-storage', () => storage);
       // These hold no state, and loading them for each restart is slow.
       jest.doMock('zod', () => zod);
+      jest.doMock('zod/mini', () => zodMini);
       jest.doMock('react-native', () => reactNative);
       jest.doMock('@/catalog', () => ({ catalog }));
       return (path) => require(`../../src/${path}`);

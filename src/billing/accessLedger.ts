@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod/mini';
 import { keys } from '@/database/keys';
 import { readRecord, writeRecord } from '@/database/records';
 import { accessAt, type Access } from '@/engine/entitlement';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod/mini';
 import { keys } from './keys';
 import { readRecord, writeRecord } from './records';
 
@@ -11,7 +11,7 @@ export class NewerDataError extends Error {}
 /** Brings stored data to this version's format. Data from a newer version is left untouched. */
 export async function migrate(migrations: readonly Migration[] = MIGRATIONS): Promise<void> {
   const current = migrations.length + 1;
-  const stored = await readRecord(keys.format, z.int().positive());
+  const stored = await readRecord(keys.format, z.int().check(z.positive()));
   if (stored === undefined) return writeRecord(keys.format, current);
   if (stored > current) throw new NewerDataError(`Stored format ${stored} is newer than ${current}.`);
   for (let format = stored; format < current; format++) {

@@ -1,13 +1,18 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import type { ZodType } from 'zod';
+import { safeParse, type core } from 'zod/mini';
 import { forgetDamage, useDamagedRecords } from './damage';
 import { isUnder, keys, orphanTest } from './keys';
 
-function checked<T>(key: string, raw: string | null, schema: ZodType<T>): T[] {
+/** zod can compile a check, which pays off from about this many records. */
+const WORTH_COMPILING = 30;
+
+export type Schema<T> = core.$ZodType<T>;
+
+function checked<T>(key: string, raw: string | null, schema: Schema<T>, jitless = true): T[] {
   if (raw === null) return [];
   let cause: string;
   try {
-    const result = schema.safeParse(JSON.parse(raw), { jitless: true });
+    const result = safeParse(schema, JSON.parse(raw), { jitless });
     if (result.success) return [result.data];
     cause = result.error.issues.map((issue) => issue.path.join('.') || 'its shape').join(', ');
   } catch {
@@ -20,12 +25,14 @@ function checked<T>(key: string, raw: string | null, schema: ZodType<T>): T[] {
 export const listKeys = (): Promise<readonly string[]> => AsyncStorage.getAllKeys();
 
 /** The sound records at these keys. A damaged one is reported and left as it is; a failed read rejects. */
-export async function readRecords<T>(wanted: readonly string[], schema: ZodType<T>): Promise<T[]> {
+export async function readRecords<T>(wanted: readonly string[], schema: Schema<T>): Promise<T[]> {
   if (wanted.length === 0) return [];
-  return (await AsyncStorage.multiGet(wanted)).flatMap(([key, raw]) => checked(key, raw, schema));
+  return (await AsyncStorage.multiGet(wanted)).flatMap(([key, raw]) =>
+    checked(key, raw, schema, wanted.length < WORTH_COMPILING),
+  );
 }
 
-export async function readRecord<T>(key: string, schema: ZodType<T>): Promise<T | undefined> {
+export async function readRecord<T>(key: string, schema: Schema<T>): Promise<T | undefined> {
   return checked(key, await AsyncStorage.getItem(key), schema)[0];
 }
 

@@ -1,8 +1,10 @@
 import { photoFieldSchema } from '@/types/photo';
-import { coachSchema } from '@/types/coach';
+import { z } from 'zod';
+import { nameSchema } from '@/types/fields';
 import { typedNumber } from './typedNumber';
 
-export const profileSchema = coachSchema.pick({ name: true }).extend({
+export const profileSchema = z.object({
+  name: nameSchema,
   photoUri: photoFieldSchema,
   paceMetres: typedNumber({
     ask: 'Enter the pace length in metres',

@@ -6,6 +6,10 @@ import { Gesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 import { catalog } from '@/catalog';
+import { TrainingBoard } from '@/components/board/TrainingBoard';
+import { BlockCard } from '@/components/session/BlockCard';
+import { SessionRow } from '@/components/session/SessionRow';
+import { generateSession } from '@/engine/generator/generateSession';
 import { PaywallScreen } from '@/screens/billing/PaywallScreen';
 import { withSession, withTeam } from '@/screens/common/withRecords';
 import { GeneratorScreen } from '@/screens/generator/GeneratorScreen';
@@ -25,7 +29,9 @@ import { SessionScreen } from '@/screens/session/SessionScreen';
 import { SetupScreen } from '@/screens/setup/SetupScreen';
 import { SharedSessionScreen } from '@/screens/sharing/SharedSessionScreen';
 import { TrainingCardScreen } from '@/screens/sharing/TrainingCardScreen';
+import { SessionsTab } from '@/screens/team/SessionsTab';
 import { TeamFormScreen } from '@/screens/teams/TeamFormScreen';
+import { sessionSchema } from '@/types/records';
 import type { Routes, ScreenProps } from '@/types/routes';
 import { TeamSections } from './TeamSections';
 
@@ -60,7 +66,15 @@ export const heavyModules: (() => unknown)[] = [
   () => catalog,
   () => FlashList,
   () => createBottomTabNavigator,
+  () => sessionSchema,
+  () => TeamSections,
+  () => SessionsTab,
+  () => SessionRow,
   () => useForm,
+  () => GeneratorScreen,
+  () => generateSession,
+  () => BlockCard,
+  () => TrainingBoard,
   () => useSharedValue,
   () => Gesture,
   () => Sortable,

@@ -2,7 +2,7 @@ import { tidyUp } from '@/store/startUp';
 import { loadLaterScreens } from './deferred';
 
 /** Between two pieces of work, so that a tap gets its turn. */
-const BREATH_MS = 60;
+const BREATH_MS = 30;
 
 /** Does what the first screen did not need, piece by piece, while the coach is reading it. Gives the way to stop. */
 export function warmUp(): () => void {

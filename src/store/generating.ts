@@ -11,7 +11,7 @@ import { passGate } from './access';
 import { doneKeeperSteps } from './keeperProgramme';
 import { newSession, weekFor } from './newSession';
 import { currentRecords } from './teamRecords';
-import { changeTeam } from './teams';
+import { changeTeam, currentTeam } from './teams';
 
 export type Preview = { ok: true; session: Session } | { ok: false; message: string };
 
@@ -54,8 +54,14 @@ export async function previewSession(
   );
   if (!generated.ok) return generated;
 
-  const lastInputs = { playerCount, minutes, keeperBlock };
-  if (!shallow(lastInputs, team.lastInputs)) void changeTeam(team.id, () => ({ lastInputs }));
   const details = { kind: 'TEAM', ageGroup, playerCount, date, plannedMinutes: minutes } as const;
   return { ok: true, session: newSession(team, { ...details, theme: generated.theme }, generated.blocks) };
+}
+
+export async function rememberInputs(
+  teamId: string,
+  { playerCount, minutes, keeperBlock }: GeneratorInputs,
+): Promise<void> {
+  const lastInputs = { playerCount, minutes, keeperBlock };
+  if (!shallow(lastInputs, currentTeam(teamId)?.lastInputs)) await changeTeam(teamId, () => ({ lastInputs }));
 }

@@ -1,7 +1,6 @@
-import type { ZodType } from 'zod';
 import { create } from 'zustand';
 import { isUnder, keyPatterns, keys, orphanTest } from '@/database/keys';
-import { listKeys, readRecords, removeRecord, writeRecord } from '@/database/records';
+import { listKeys, readRecords, removeRecord, writeRecord, type Schema } from '@/database/records';
 import {
   formationSchema,
   playerSchema,
@@ -57,7 +56,7 @@ export async function openTeam(teamId: string): Promise<void> {
   const teamKey = keys.team(teamId);
   const owned = (await listKeys()).filter((key) => key.startsWith(teamKey));
   const isOrphan = orphanTest(owned);
-  const read = <T>(pattern: RegExp, schema: ZodType<T>): Promise<T[]> =>
+  const read = <T>(pattern: RegExp, schema: Schema<T>): Promise<T[]> =>
     readRecords(
       owned.filter((key) => pattern.exec(key)?.[1] === teamId && !isOrphan(key)),
       schema,

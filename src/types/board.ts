@@ -1,7 +1,6 @@
 import { z } from 'zod';
+import { fractionSchema } from './fields';
 
-/** A position on a pitch: x runs along its length and y across its width. */
-export const fractionSchema = z.number().min(0).max(1);
 const place = { x: fractionSchema, y: fractionSchema };
 const span = { ...place, x2: fractionSchema, y2: fractionSchema };
 

@@ -1,17 +1,17 @@
-import { z } from 'zod';
+import * as z from 'zod/mini';
 import { id, instant, nameSchema } from './fields';
 
 export const coachSchema = z.object({
   id,
   name: nameSchema,
-  photoUri: z.string().optional(),
-  paceMetres: z.number().positive().optional(),
+  photoUri: z.optional(z.string()),
+  paceMetres: z.optional(z.number().check(z.positive())),
   createdAt: instant,
 });
 
 export const entitlementSchema = z.object({
   active: z.boolean(),
-  trialEndsAt: instant.optional(),
+  trialEndsAt: z.optional(instant),
   source: z.enum(['TRIAL', 'STORE']),
 });
 

@@ -1,7 +1,6 @@
 // The records that a team owns. Start-up does not read them, so it does not build these schemas.
 import { z } from 'zod';
-import { fractionSchema } from './board';
-import { ageGroupSchema, day, id, instant, nameSchema, note } from './fields';
+import { ageGroupSchema, day, fractionSchema, id, instant, nameSchema, note } from './fields';
 import { LIMITS } from './limits';
 import { programmeStepSchema } from './team';
 
@@ -44,8 +43,8 @@ export const sessionSchema = z.object({
   ageGroup: ageGroupSchema,
   theme: z.string(),
   kind: z.enum(['TEAM', 'KEEPER']),
-  programmeStep: programmeStepSchema.optional(),
-  note: note.optional(),
+  programmeStep: z.optional(programmeStepSchema),
+  note: z.optional(note),
   createdAt: instant,
   blocks: z.array(sessionBlockSchema).min(1).max(LIMITS.blocks),
 });
@@ -66,7 +65,12 @@ export const formationSchema = z.object({
   teamId: id,
   name: nameSchema,
   tokens: z.array(
-    z.object({ playerId: id.optional(), x: fractionSchema, y: fractionSchema, side: z.enum(['OWN', 'OPP']) }),
+    z.object({
+      playerId: z.optional(id),
+      x: fractionSchema,
+      y: fractionSchema,
+      side: z.enum(['OWN', 'OPP']),
+    }),
   ),
   ball: z.object({ x: fractionSchema, y: fractionSchema }).optional(),
 });

@@ -1,11 +1,12 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { catalog } from '@/catalog';
 import { ActionButton } from '@/components/kit/ActionButton';
 import { Callout } from '@/components/kit/Callout';
 import { Page } from '@/components/kit/Page';
 import { ToggleRow } from '@/components/kit/ToggleRow';
+import { usePainted } from '@/components/kit/useStaged';
 import { SessionBanner } from '@/components/session/SessionBanner';
 import { SessionOutline } from '@/components/session/SessionOutline';
 import { TimelineBar } from '@/components/session/TimelineBar';
@@ -14,7 +15,7 @@ import { outOfSeasonNote } from '@/engine/season';
 import { longSessionHint } from '@/engine/session/phrases';
 import type { BlockView } from '@/engine/session/views';
 import { useLocked } from '@/store/access';
-import { previewSession } from '@/store/generating';
+import { previewSession, rememberInputs } from '@/store/generating';
 import { tell, warn } from '@/store/prompts';
 import { saveRecord } from '@/store/teamRecords';
 import type { Session } from '@/types/records';
@@ -47,6 +48,11 @@ export function SessionPreview({ team, inputs, first, onChangeInputs, onSaved }:
     longSessionHint(session.ageGroup, session.plannedMinutes),
     outOfSeasonNote(team.seasonStart, session.date, planWeeks(catalog, session.ageGroup).length),
   ];
+
+  const painted = usePainted();
+  useEffect(() => {
+    if (painted) void rememberInputs(team.id, inputs);
+  }, [painted, team.id, inputs]);
 
   const navigation = useNavigation();
   // Every way back leads to the inputs. Saving replaces the screen.

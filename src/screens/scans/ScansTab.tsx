@@ -7,6 +7,7 @@ import { BlankSlate } from '@/components/kit/BlankSlate';
 import { Callout } from '@/components/kit/Callout';
 import { Down } from '@/components/kit/Flow';
 import { LongList } from '@/components/kit/LongList';
+import { useStaged } from '@/components/kit/useStaged';
 import { PageBody } from '@/components/kit/PageBody';
 import { RosterRow } from '@/components/people/RosterRow';
 import { GrowthPanel } from '@/components/scans/GrowthPanel';
@@ -33,6 +34,8 @@ export function ScansTab({ team }: { team: Team }): ReactElement {
     return inNameOrder(players).map((player) => ({ player, lastDay: lastDays.get(player.id) }));
   }, [players, scans]);
 
+  const shown = useStaged(rows, 2);
+
   if (players.length === 0) {
     return (
       <PageBody footer={<AddPlayerButton teamId={team.id} />}>
@@ -43,7 +46,7 @@ export function ScansTab({ team }: { team: Team }): ReactElement {
   return (
     <PageBody fixed>
       <LongList
-        data={rows}
+        data={shown}
         keyExtractor={({ player }) => player.id}
         ListHeaderComponent={
           <Down gap="normal">

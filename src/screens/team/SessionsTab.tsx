@@ -36,7 +36,7 @@ export function SessionsTab({ team }: { team: Team }): ReactElement {
       footer={<ActionButton label="Plan a session" glyph={Zap} weight="main" grow onPress={plan} />}
     >
       <LongList
-        data={useStaged(rows, 3)}
+        data={useStaged(rows, 2)}
         keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}
         getItemType={(row) => typeof row}
         ListHeaderComponent={
