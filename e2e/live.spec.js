@@ -195,6 +195,7 @@ test('Back asks first, and a session deleted during its run leaves nothing to re
   await tap(page, 'Stay');
   await leave(page);
   await expect.poll(() => wakeLocks(page)).toBe(0);
+  await page.clock.resume();
   await tap(page, 'Delete');
   await tap(page, 'Delete session');
   await expect(button(page, 'Plan a session')).toBeVisible();

@@ -1,5 +1,5 @@
 // Every screen at three sizes, with long names. With SCREENSHOTS set, it also saves a picture of each in out/screens.
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import { packSession } from '@/engine/sharing/sessionFile';
 import {
   aPlayer,

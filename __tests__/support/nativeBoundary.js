@@ -20,3 +20,12 @@ jest.mock('expo-audio', () => ({
     addListener: jest.fn(),
   })),
 }));
+// The stock stand-in never says that a modal has gone, which iOS does.
+jest.mock('react-native/Libraries/Modal/Modal', () => {
+  const { useEffect } = require('react');
+  function Modal({ visible, onDismiss, children }) {
+    useEffect(() => void (visible || onDismiss?.()), [visible, onDismiss]);
+    return visible ? children : null;
+  }
+  return { __esModule: true, default: Modal };
+});

@@ -6,7 +6,7 @@ import { entitlementSchema, type Entitlement } from '@/types/coach';
 import { PurchaseCancelled, type EntitlementService } from './EntitlementService';
 import { firstLaunch } from './firstLaunch';
 
-export const CHECK_TIMEOUT_MS = 5000;
+const CHECK_TIMEOUT_MS = 5000;
 
 export type PurchaseKind = 'purchase' | 'restore';
 /** NOT_ACTIVE is a purchase that awaits approval, or a restore that found nothing. */

@@ -19,7 +19,7 @@ import { LiveScreen } from '@/screens/live/LiveScreen';
 import { MagnetsScreen } from '@/screens/match/MagnetsScreen';
 import { MatchClockScreen } from '@/screens/match/MatchClockScreen';
 import { PlayerFormScreen } from '@/screens/players/PlayerFormScreen';
-import { SettingsScreen } from '@/screens/profile/SettingsScreen';
+import { ProfileScreen } from '@/screens/profile/ProfileScreen';
 import { PlayerScansScreen } from '@/screens/scans/PlayerScansScreen';
 import { ScanFormScreen } from '@/screens/scans/ScanFormScreen';
 import { ExerciseBoardScreen } from '@/screens/session/ExerciseBoardScreen';
@@ -57,7 +57,7 @@ export const laterScreens: { [Name in LaterRoute]: () => ComponentType<ScreenPro
   ScanForm: () => withTeam<'ScanForm'>(ScanFormScreen),
   MatchClock: () => withTeam<'MatchClock'>(MatchClockScreen),
   Magnets: () => withTeam<'Magnets'>(MagnetsScreen),
-  Settings: () => SettingsScreen,
+  Settings: () => ProfileScreen,
   Paywall: () => PaywallScreen,
 };
 

@@ -37,7 +37,6 @@ export const boardSchema = z.strictObject({
 });
 
 export type DiscColor = z.infer<typeof discColorSchema>;
-export type ConeColor = z.infer<typeof coneColorSchema>;
 export type LineStyle = z.infer<typeof lineStyleSchema>;
 export type BoardItem = z.infer<typeof boardItemSchema>;
 export type BoardJson = z.infer<typeof boardSchema>;

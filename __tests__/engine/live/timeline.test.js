@@ -106,13 +106,13 @@ describe('an edit during a run', () => {
   const inSecond = addTime(at(started([a, b, c]), 18));
 
   test.each([
-    ['moved', [b, a, c], 0, '9:00'],
-    ['lengthened', [a, { ...b, minutes: 20 }, c], 1, '14:00'],
-    ['shortened to less than it has run', [a, { ...b, minutes: 5 }, c], 1, '0:00'],
-    ['removed', [a, c], 1, '5:00'],
-  ])('follows a current block that is %s', (_, plan, index, left) => {
+    ['moved', [b, a, c], b, '9:00'],
+    ['lengthened', [a, { ...b, minutes: 20 }, c], b, '14:00'],
+    ['shortened to less than it has run', [a, { ...b, minutes: 5 }, c], b, '0:00'],
+    ['removed', [a, c], c, '5:00'],
+  ])('follows a current block that is %s', (_, plan, current, left) => {
     const timeline = replan(inSecond, plan);
-    expect([timeline.index, countdown(timeline)]).toEqual([index, left]);
+    expect([timeline.parts[timeline.index].id, countdown(timeline)]).toEqual([current.id, left]);
   });
 
   test.each([

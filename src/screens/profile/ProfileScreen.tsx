@@ -15,7 +15,7 @@ import { FormText } from '../common/FormText';
 import { useFormExit } from '../common/useFormExit';
 import { useOnce } from '../common/useOnce';
 
-export function SettingsScreen(): ReactElement {
+export function ProfileScreen(): ReactElement {
   const coach = useCoach((state) => state.coach);
   const paceMetres = usePaceMetres();
   const { control, handleSubmit, formState } = useForm({
