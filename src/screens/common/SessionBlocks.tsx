@@ -36,12 +36,12 @@ const Entry = memo(
   (before, after) => before.foot === after.foot && isSameView(before.view, after.view),
 );
 
-/** A card for each block, whose board opens full screen. */
+/** A card for each block, whose board opens full screen. The outline above them fills the first paint. */
 export function SessionBlocks({
   views,
   ...extras
 }: Extras & { views: readonly SavedView[] }): ReactElement[] {
-  return useStaged(views, 1).map((view, index) => (
+  return useStaged(views, 0).map((view, index) => (
     <Entry key={index} view={view} index={index} {...extras} />
   ));
 }

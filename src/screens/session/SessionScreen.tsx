@@ -115,16 +115,18 @@ export function SessionScreen({
       {refit?.ok === false && <Callout tone="danger" text={refit.message} />}
       {refit?.ok && refit.session === session && <RefitReport refit={refit} />}
       <SessionBlocks views={views} foot={controls} onCard={setCard} />
-      <Down>
-        {hasRoom && (
-          <ActionButton
-            label="Add block"
-            glyph={Plus}
-            onPress={() => navigation.navigate('ExercisePicker', params)}
-          />
-        )}
-        {takesKeeperBlock && <ActionButton label="Add keeper block" glyph={Hand} onPress={addKeepers} />}
-      </Down>
+      {painted && (
+        <Down>
+          {hasRoom && (
+            <ActionButton
+              label="Add block"
+              glyph={Plus}
+              onPress={() => navigation.navigate('ExercisePicker', params)}
+            />
+          )}
+          {takesKeeperBlock && <ActionButton label="Add keeper block" glyph={Hand} onPress={addKeepers} />}
+        </Down>
+      )}
       {painted && <SessionDetails team={team} session={session} />}
     </Page>
   );
