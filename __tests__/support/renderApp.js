@@ -6,6 +6,8 @@ import { useOpenTeams } from '@/store/teamRecords';
 import App from '../../App';
 import { settle } from './device';
 
+const FRAMES_MS = 20;
+
 /** Starts the whole app on these storage entries. Use it with fake timers, so that nothing runs between steps. */
 export async function renderApp(entries) {
   await AsyncStorage.clear();
@@ -22,5 +24,7 @@ export async function press(name) {
   if (!control) throw new Error(`Nothing is named ${name}`);
   fireEvent.press(control);
   await act(settle);
+  // A screen draws the rest of itself a frame after its first paint.
+  await act(() => jest.advanceTimersByTimeAsync(FRAMES_MS));
   await act(settle);
 }
