@@ -31,7 +31,7 @@ interface Purchase {
 
 export function usePurchase(): Purchase {
   const [attempt, setAttempt] = useState<{ kind: PurchaseKind; stage: PurchaseOutcome | 'WAITING' }>();
-  const [buy] = useOnce(async (kind: PurchaseKind) => {
+  const buy = useOnce(async (kind: PurchaseKind) => {
     setAttempt({ kind, stage: 'WAITING' });
     setAttempt({ kind, stage: await buyAccess(kind) });
   });

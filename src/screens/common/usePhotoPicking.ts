@@ -29,7 +29,7 @@ export function usePhotoPicking(
   onPicked: (photoUri: string) => void,
 ): { pick: (source: PhotoSource) => Promise<void>; problem?: string } {
   const [problem, setProblem] = useState<string>();
-  const [pick] = useOnce(async (source: PhotoSource) => {
+  const pick = useOnce(async (source: PhotoSource) => {
     setProblem(undefined);
     try {
       const uri = await source();

@@ -80,7 +80,7 @@ export function SessionPreview({ team, inputs, first, onChangeInputs, onSaved }:
     else tell('Nothing else fits as well. After saving you can swap any block.');
   }
 
-  const [save] = useOnce(async () => {
+  const save = useOnce(async () => {
     if (await saveRecord(team.id, 'sessions', session)) onSaved(session.id);
   });
 

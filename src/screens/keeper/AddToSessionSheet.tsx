@@ -28,7 +28,7 @@ export function AddToSessionSheet({ team, programmeId, step, onClose, onDone }: 
   const sessions = splitByToday(useRecords(team.id, 'sessions'), useToday()).upcoming.filter(
     ({ kind, ageGroup }) => kind === 'TEAM' && programmeFor(catalog, ageGroup)?.id === programmeId,
   );
-  const [add] = useOnce(async (session: Session) => {
+  const add = useOnce(async (session: Session) => {
     if (!(await addKeeperBlock(team, session, step))) return;
     onClose();
     onDone(session.id);

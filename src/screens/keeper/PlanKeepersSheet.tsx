@@ -21,7 +21,7 @@ interface Props {
 /** Saves a programme step as a session of its own. */
 export function PlanKeepersSheet({ team, draft, onClose, onDone }: Props): ReactElement {
   const [session, setSession] = useState(draft);
-  const [save] = useOnce(async () => {
+  const save = useOnce(async () => {
     if (!(await saveRecord(team.id, 'sessions', session))) return;
     onClose();
     onDone(session.id);

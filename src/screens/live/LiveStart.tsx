@@ -27,7 +27,7 @@ export function LiveStart({ session, teamName }: { session: Session; teamName: s
   const [first] = views;
   const paceMetres = usePaceMetres();
   const locked = useLocked();
-  const [start] = useOnce(() => startRun(session));
+  const start = useOnce(() => startRun(session));
   const minutes = totalMinutes(views.map(({ block }) => block));
   return (
     <Page

@@ -19,7 +19,7 @@ interface Props {
 
 export function SaveFormationSheet({ name, onSave, onClose }: Props): ReactElement {
   const { control, handleSubmit, getValues } = useForm({ resolver, defaultValues: { name } });
-  const [save] = useOnce(handleSubmit(async (form) => (await onSave(form.name)) && onClose()));
+  const save = useOnce(handleSubmit(async (form) => (await onSave(form.name)) && onClose()));
   const close = async (): Promise<unknown> =>
     (getValues('name') === name || (await askToDiscard())) && onClose();
   return (

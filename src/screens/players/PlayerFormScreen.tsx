@@ -38,7 +38,7 @@ export function PlayerFormScreen({ route, team }: TeamScreenProps<'PlayerForm'>)
   });
   const leave = useFormExit(formState.isDirty);
 
-  const [save] = useOnce(
+  const save = useOnce(
     handleSubmit(async (values) => {
       if (await saveRecord(team.id, 'players', { ...values, id, teamId: team.id })) leave();
     }),

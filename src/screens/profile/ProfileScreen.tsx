@@ -28,7 +28,7 @@ export function ProfileScreen(): ReactElement {
   });
   const leave = useFormExit(formState.isDirty);
 
-  const [save] = useOnce(
+  const save = useOnce(
     handleSubmit(async (profile) => {
       if (await saveCoach(profile)) leave();
     }),

@@ -33,7 +33,7 @@ export function ScanFormScreen({ route }: TeamScreenProps<'ScanForm'>): ReactEle
   });
   const leave = useFormExit(formState.isDirty);
 
-  const [save] = useOnce(
+  const save = useOnce(
     handleSubmit(async (values) => {
       if (player && (await saveScan(player, values, edited))) leave();
     }),

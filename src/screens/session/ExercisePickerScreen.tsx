@@ -45,7 +45,7 @@ export function ExercisePickerScreen({
     [session, old, phase, history, keeperStep, anyTheme],
   );
 
-  const [choose] = useOnce(async (exercise: Exercise) => {
+  const choose = useOnce(async (exercise: Exercise) => {
     if (await putExercise(session, exercise, blockId)) navigation.goBack();
   });
 

@@ -8,7 +8,7 @@ import { useOnce } from '../common/useOnce';
 
 export function OpenSharedButton({ label = 'Open a shared session' }: { label?: string }): ReactElement {
   const navigation = useNavigation();
-  const [open] = useOnce(() =>
+  const open = useOnce(() =>
     pickAnyFile().then(
       (uri) => uri && navigation.navigate('SharedSession', { uri }),
       () => warn('That file could not be fetched. Save it to this device and try again.'),

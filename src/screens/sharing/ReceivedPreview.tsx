@@ -44,7 +44,7 @@ export function ReceivedPreview({ received, onSaved }: Props): ReactElement {
   const { setScroller, setCard, jumpTo } = useBlockJump();
 
   const addTeam = (): void => navigation.navigate('TeamForm', { thenBack: true });
-  const [save] = useOnce(async () => {
+  const save = useOnce(async () => {
     if (savable && (await saveReceived(session))) onSaved(session);
   });
 

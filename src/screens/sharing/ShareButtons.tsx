@@ -12,7 +12,7 @@ import { useOnce } from '../common/useOnce';
 export function ShareButtons({ session }: { session: Session }): ReactElement {
   const navigation = useNavigation();
   const locked = useLocked();
-  const [send] = useOnce(() => sendSession(session));
+  const send = useOnce(() => sendSession(session));
 
   // The export has its own gate. Asking here too keeps an empty screen from opening under the paywall.
   async function openCard(): Promise<void> {

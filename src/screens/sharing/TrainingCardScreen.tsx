@@ -54,7 +54,7 @@ export function TrainingCardScreen({
     setDrawn(index + 1);
     return picture;
   };
-  const [start] = useOnce(async () => {
+  const start = useOnce(async () => {
     setSitting(undefined);
     setDrawn(0);
     setOutcome(undefined);

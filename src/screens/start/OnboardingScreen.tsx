@@ -19,7 +19,7 @@ export function OnboardingScreen(): ReactElement {
   const checked = tried ? nameSchema.safeParse(name) : undefined;
 
   // The navigator leaves onboarding by itself once there is a coach.
-  const [start] = useOnce(async () => {
+  const start = useOnce(async () => {
     setTried(true);
     const { data } = nameSchema.safeParse(name);
     if (data) await saveCoach({ name: data, photoUri });

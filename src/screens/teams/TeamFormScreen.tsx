@@ -29,7 +29,7 @@ export function TeamFormScreen({ navigation, route: { params } }: ScreenProps<'T
   const ageGroup = useWatch({ control, name: 'ageGroup' });
   const allowLeaving = useDiscardGuard(formState.isDirty);
 
-  const [save] = useOnce(
+  const save = useOnce(
     handleSubmit(async (form) => {
       if (
         !(await saveTeam(teamId, { ...form, keeperTrack: form.keeperTrack && trainsKeepers(form.ageGroup) }))
