@@ -1,6 +1,5 @@
 import { keyPatterns } from '@/database/keys';
-import { catalog } from '@/catalog';
-import { findExercise } from '@/engine/lookup';
+import { exerciseOf } from '../bench/sessionAudit';
 import {
   aSession,
   aTeam,
@@ -21,7 +20,6 @@ import {
 } from './support/app';
 import { away, launchOnPitch, pass, timer, wakeLocks, whistles } from './support/pitch';
 
-const exerciseOf = ({ exerciseId }) => findExercise(catalog, exerciseId);
 const generated = aSession({ keeperBlock: true });
 const [first, second] = generated.blocks.map(exerciseOf);
 const keepers = generated.blocks.map(exerciseOf).find(({ keeper }) => keeper);

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import SearchX from 'lucide-react-native/icons/search-x';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useEffect, useState, type ComponentType, type ReactElement } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 import { ActionButton } from '@/components/kit/ActionButton';
 import { BlankSlate } from '@/components/kit/BlankSlate';
 import { Page } from '@/components/kit/Page';
@@ -10,6 +10,7 @@ import { useTeam } from '@/store/teams';
 import type { Session } from '@/types/records';
 import type { Team } from '@/types/team';
 import type { OfSession, Routes, ScreenProps } from '@/types/routes';
+import { useTeamRead } from './useTeamRead';
 
 export type TeamScreenProps<Name extends keyof Routes> = ScreenProps<Name> & { team: Team };
 export type SessionScreenProps<Name extends keyof Routes> = TeamScreenProps<Name> & { session: Session };
@@ -30,10 +31,7 @@ export function Gone({ what }: { what: string }): ReactElement {
 }
 
 function Opening({ teamId }: { teamId: string }): ReactElement | null {
-  const [failed, setFailed] = useState(false);
-  useEffect(() => {
-    if (!failed) openTeam(teamId).catch(() => setFailed(true));
-  }, [teamId, failed]);
+  const { failed, retry } = useTeamRead(openTeam, teamId);
   if (!failed) return null;
   return (
     <Page>
@@ -42,7 +40,7 @@ function Opening({ teamId }: { teamId: string }): ReactElement | null {
         title="This team could not be read"
         text="The storage on this device did not answer. Nothing was changed."
       >
-        <ActionButton label="Retry" weight="main" onPress={() => setFailed(false)} />
+        <ActionButton label="Retry" weight="main" onPress={retry} />
       </BlankSlate>
     </Page>
   );

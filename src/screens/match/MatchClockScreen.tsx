@@ -1,12 +1,13 @@
 import { useFocusEffect } from '@react-navigation/native';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '@/components/kit/ActionButton';
 import { BlankSlate } from '@/components/kit/BlankSlate';
 import { Page } from '@/components/kit/Page';
 import { holdAwake } from '@/device/screen';
 import { openMatchClock, useMatchClocks } from '@/store/matchClock';
+import { useTeamRead } from '../common/useTeamRead';
 import type { TeamScreenProps } from '../common/withRecords';
 import { WhistleFlash } from '../live/WhistleFlash';
 import { MatchFace, MatchKeys } from './MatchClockParts';
@@ -16,10 +17,7 @@ const stayAwake = (): (() => void) => holdAwake('match-clock');
 export function MatchClockScreen({ team }: TeamScreenProps<'MatchClock'>): ReactElement {
   useFocusEffect(stayAwake);
   const match = useMatchClocks((open) => open[team.id]);
-  const [failed, setFailed] = useState(false);
-  useEffect(() => {
-    if (!failed) openMatchClock(team.id).catch(() => setFailed(true));
-  }, [team.id, failed]);
+  const { failed, retry } = useTeamRead(openMatchClock, team.id);
 
   return (
     <View style={styles.filling}>
@@ -37,7 +35,7 @@ export function MatchClockScreen({ team }: TeamScreenProps<'MatchClock'>): React
             title="The clock could not be read"
             text="A match that is running has lost no time."
           >
-            <ActionButton label="Retry" weight="main" onPress={() => setFailed(false)} />
+            <ActionButton label="Retry" weight="main" onPress={retry} />
           </BlankSlate>
         )}
       </Page>
