@@ -19,7 +19,7 @@ const LAYERS = [
 ];
 
 const BARRELS = [
-  'lucide-react-native',
+  '@lucide/icons',
   'date-fns',
   '@expo-google-fonts/manrope',
   '@expo-google-fonts/saira-condensed',

@@ -14,13 +14,11 @@ const onPhone = (platform, testMatch) => ({
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/__tests__/support/nativeBoundary.js'],
   transformIgnorePatterns: [
-    expoPreset.transformIgnorePatterns[0].replace('(?!(', '(?!(@shopify/flash-list|'),
+    expoPreset.transformIgnorePatterns[0].replace('(?!(', '(?!(@shopify/flash-list|@lucide/icons|'),
     ...expoPreset.transformIgnorePatterns.slice(1),
   ],
-  moduleNameMapper: {
-    ...alias,
-    '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
-  },
+  transform: { '\\.mjs$': 'babel-jest' },
+  moduleNameMapper: alias,
 });
 
 module.exports = {

@@ -10,7 +10,6 @@ import {
   field,
   heading,
   NOW,
-  openSession,
   shown,
   stored,
   storedRecords,
@@ -18,7 +17,7 @@ import {
   test,
   text,
 } from './support/app';
-import { away, launchOnPitch, pass, timer, wakeLocks, whistles } from './support/pitch';
+import { away, launchOnPitch, openSessionOnPitch, pass, timer, wakeLocks, whistles } from './support/pitch';
 
 const generated = aSession({ keeperBlock: true });
 const [first, second] = generated.blocks.map(exerciseOf);
@@ -32,7 +31,7 @@ const runsIn = (page) => storedRecords(page, keyPatterns.liveRun);
 
 async function openLive(page, records) {
   await launchOnPitch(page, stored({ sessions: [aSession({ blocks })], ...records }));
-  await openSession(page);
+  await openSessionOnPitch(page);
   await tap(page, 'Live');
 }
 
@@ -211,7 +210,7 @@ test('a second session asks before it stops the first', async ({ page }) => {
     sessions: [aSession({ blocks }), aSession({ id: 'session2', teamId: 'team2', blocks })],
   });
   await page.reload();
-  await openSession(page, 'Owls');
+  await openSessionOnPitch(page, 'Owls');
   await tap(page, 'Live');
   await tap(page, 'Start');
   await tap(page, 'Stop it and start');
@@ -248,7 +247,7 @@ test('a started run is resumed and finished after the trial ends, and the next s
   await tap(page, 'Start block');
   await finish(page);
   await tap(page, 'Done');
-  await openSession(page);
+  await openSessionOnPitch(page);
   await tap(page, 'Live');
   await expect(button(page, 'Subscribe')).toBeVisible();
   expect(await sessionsIn(page)).toMatchObject([{ status: 'DONE' }]);

@@ -1,8 +1,8 @@
-import { button, expect, heading, openTeam, stored, tap, test } from './support/app';
-import { away, launchOnPitch, pass, timer, wakeLocks, whistles } from './support/pitch';
+import { button, expect, heading, stored, tap, test } from './support/app';
+import { away, launchOnPitch, openTeamOnPitch, pass, timer, wakeLocks, whistles } from './support/pitch';
 
 async function openClock(page) {
-  await openTeam(page);
+  await openTeamOnPitch(page);
   await tap(page, 'Match clock');
 }
 

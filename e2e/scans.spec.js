@@ -122,3 +122,25 @@ test('a scan can be corrected, moved to another day and deleted', async ({ page 
   await expect(text(page, 'Not scanned yet')).toBeVisible();
   expect(await savedScans(page)).toEqual([]);
 });
+
+test('scans that cannot be read are not shown as missing, and the rest of the team opens', async ({
+  page,
+}) => {
+  await page.addInitScript(() => {
+    const { getItem } = Storage.prototype;
+    Storage.prototype.getItem = function (key) {
+      if (key.includes('/scan/') && !window.mended) throw new Error('I/O error');
+      return getItem.call(this, key);
+    };
+  });
+  await openScans(page, [aScan({ date: '2026-11-01' })]);
+  await expect(text(page, 'This team could not be read')).toBeVisible();
+  await expect(text(page, 'Not scanned yet')).toHaveCount(0);
+  await tab(page, 'Players').click();
+  await expect(button(page, /Noor/)).toBeVisible();
+  await tab(page, 'Scans').click();
+  await page.evaluate(() => (window.mended = true));
+  await tap(page, 'Retry');
+  await expect(text(page, 'Scan due')).toBeVisible();
+  await expect(tab(page, 'Scans, 1 due')).toBeVisible();
+});

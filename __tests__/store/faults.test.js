@@ -1,4 +1,4 @@
-import { orphanTest } from '@/database/keys';
+import { keyPatterns, orphanTest } from '@/database/keys';
 import { aDevice, settle } from '../support/device';
 import { NOW } from '../support/fixtures';
 import { busyTeam, FREE_ACTIONS, session, STORES, team } from '../support/flows';
@@ -114,4 +114,28 @@ test('a team whose read fails at any call is not taken for an empty one', async 
     await app.openTeam(team.id);
     expect(app.currentRecords(team.id, 'sessions')).toHaveLength(2);
   }
+});
+
+test('a slow read of the scans does not bring back those of a player who was deleted meanwhile', async () => {
+  const device = aDevice(busyTeam());
+  const app = await device.start();
+  await app.openTeam(team.id, app.ALL_BUT_SCANS);
+  const storage = jest.requireMock('@react-native-async-storage/async-storage');
+  const { multiGet } = storage;
+  let deliver;
+  storage.multiGet = async (wanted) => {
+    storage.multiGet = multiGet;
+    const values = await multiGet(wanted);
+    return new Promise((resolve) => (deliver = () => resolve(values)));
+  };
+  const slowRead = app.openTeam(team.id);
+  await settle();
+  const scanned = Object.keys(device.contents()).flatMap((key) => keyPatterns.scan.exec(key)?.[2] ?? []);
+  const player = app.currentRecords(team.id, 'players').find(({ id }) => id === scanned[0]);
+  await app.deleteRecord(team.id, 'players', player);
+  deliver();
+  await slowRead;
+  expect(app.currentRecords(team.id, 'scans').map(({ playerId }) => playerId)).toEqual(
+    scanned.filter((id) => id !== player.id),
+  );
 });

@@ -52,11 +52,15 @@ export async function storedRecords(page, pattern) {
 
 export const openTeam = (page, name = 'Lions') => page.getByRole('button', { name }).click();
 
+export async function openFirstSession(page) {
+  await shown(page, 'session-row').first().click();
+  await expect(button(page, 'Setup')).toBeVisible();
+}
+
 /** From Home, opens the team's first listed session. */
 export async function openSession(page, teamName) {
   await openTeam(page, teamName);
-  await shown(page, 'session-row').first().click();
-  await expect(button(page, 'Setup')).toBeVisible();
+  await openFirstSession(page);
 }
 
 export const blockTitles = (page) => shown(page, 'block').getByRole('heading', { level: 3 });

@@ -1,4 +1,4 @@
-import { expect, launch, NOW } from './app';
+import { expect, launch, NOW, openFirstSession, openTeam } from './app';
 
 /** Opens the app with a stopped clock, and records its whistles and wake locks. */
 export async function launchOnPitch(page, entries) {
@@ -36,3 +36,15 @@ export async function away(page, seconds) {
 }
 
 export const pass = (page, seconds) => page.clock.fastForward(seconds * 1000);
+
+/** The team's list is drawn after its first frame, which a stopped clock holds back. */
+export async function openTeamOnPitch(page, teamName) {
+  await openTeam(page, teamName);
+  await expect(page.getByRole('tablist')).toBeVisible();
+  await page.clock.runFor(20);
+}
+
+export async function openSessionOnPitch(page, teamName) {
+  await openTeamOnPitch(page, teamName);
+  await openFirstSession(page);
+}

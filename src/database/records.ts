@@ -3,16 +3,14 @@ import { safeParse, type core } from 'zod/mini';
 import { forgetDamage, useDamagedRecords } from './damage';
 import { isUnder, keys, orphanTest } from './keys';
 
-/** zod can compile a check, which pays off from about this many records. */
-const WORTH_COMPILING = 30;
-
 export type Schema<T> = core.$ZodType<T>;
 
-function checked<T>(key: string, raw: string | null, schema: Schema<T>, jitless = true): T[] {
+function checked<T>(key: string, raw: string | null, schema: Schema<T>): T[] {
   if (raw === null) return [];
   let cause: string;
   try {
-    const result = safeParse(schema, JSON.parse(raw), { jitless });
+    // zod's own compiling at first use costs more than it saves on a few records.
+    const result = safeParse(schema, JSON.parse(raw), { jitless: true });
     if (result.success) return [result.data];
     cause = result.error.issues.map((issue) => issue.path.join('.') || 'its shape').join(', ');
   } catch {
@@ -27,9 +25,7 @@ export const listKeys = (): Promise<readonly string[]> => AsyncStorage.getAllKey
 /** The sound records at these keys. A damaged one is reported and left as it is; a failed read rejects. */
 export async function readRecords<T>(wanted: readonly string[], schema: Schema<T>): Promise<T[]> {
   if (wanted.length === 0) return [];
-  return (await AsyncStorage.multiGet(wanted)).flatMap(([key, raw]) =>
-    checked(key, raw, schema, wanted.length < WORTH_COMPILING),
-  );
+  return (await AsyncStorage.multiGet(wanted)).flatMap(([key, raw]) => checked(key, raw, schema));
 }
 
 export async function readRecord<T>(key: string, schema: Schema<T>): Promise<T | undefined> {

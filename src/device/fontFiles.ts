@@ -3,8 +3,7 @@ import { Manrope_700Bold } from '@expo-google-fonts/manrope/700Bold';
 import { SairaCondensed_700Bold } from '@expo-google-fonts/saira-condensed/700Bold';
 import { faces } from '@/theme/faces';
 
-export const fontFiles = {
-  [faces.words]: Manrope_500Medium,
-  [faces.wordsBold]: Manrope_700Bold,
-  [faces.numbers]: SairaCondensed_700Bold,
-};
+export const wordFonts = { [faces.words]: Manrope_500Medium, [faces.wordsBold]: Manrope_700Bold };
+
+/** The first screens show no figures, so this loads with the later ones. */
+export const numberFonts = { [faces.numbers]: SairaCondensed_700Bold };

@@ -1,5 +1,5 @@
 import { loadAsync } from 'expo-font';
-import { fontFiles } from './fontFiles';
 
 /** Never rejects: the system font is better than no app. */
-export const loadFaces = (): Promise<unknown> => loadAsync(fontFiles).catch(() => undefined);
+export const loadFaces = (fontFiles: Record<string, number>): Promise<unknown> =>
+  loadAsync(fontFiles).catch(() => undefined);

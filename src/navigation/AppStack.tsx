@@ -11,6 +11,7 @@ import { navySkin } from '@/theme/skins';
 import type { Routes } from '@/types/routes';
 import { deferred } from './deferred';
 import type { LaterRoute } from './laterScreens';
+import { NO_HEADER } from './noHeader';
 
 const Stack = createNativeStackNavigator<Routes>();
 
@@ -71,7 +72,7 @@ export function AppStack(): ReactElement {
 
   return (
     <NavigationContainer ref={navigation} theme={theme} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={NO_HEADER}>
         {onboarded ? (
           <>
             <Stack.Screen name="Teams" component={TeamsScreen} />

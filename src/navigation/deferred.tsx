@@ -1,6 +1,8 @@
 import { useEffect, type ComponentType, type ReactElement } from 'react';
 import { create } from 'zustand';
 import { Setback } from '@/components/kit/Setback';
+import { numberFonts } from '@/device/fontFiles';
+import { loadFaces } from '@/device/fonts';
 import type { ScreenProps } from '@/types/routes';
 import type * as Later from './laterScreens';
 
@@ -14,7 +16,10 @@ const useLater = create<{ screens?: Screens; failed: boolean }>(() => ({ failed:
  * hoist all that the two share into the files that start-up loads.
  */
 export async function loadLaterScreens(): Promise<typeof Later | undefined> {
-  const later = await import('./laterScreens').catch(() => undefined);
+  const [later] = await Promise.all([
+    import('./laterScreens').catch(() => undefined),
+    loadFaces(numberFonts),
+  ]);
   useLater.setState({ screens: later?.laterScreens, failed: !later });
   return later;
 }

@@ -1,14 +1,16 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { BottomTabView, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { FlashList } from '@shopify/flash-list';
 import type { ComponentType } from 'react';
 import { useForm } from 'react-hook-form';
 import { Gesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
+import { ScreenContainer } from 'react-native-screens';
 import Sortable from 'react-native-sortables';
 import { catalog } from '@/catalog';
 import { TrainingBoard } from '@/components/board/TrainingBoard';
 import { BlockCard } from '@/components/session/BlockCard';
 import { SessionRow } from '@/components/session/SessionRow';
+import { dayOf, shortDay } from '@/engine/days';
 import { generateSession } from '@/engine/generator/generateSession';
 import { PaywallScreen } from '@/screens/billing/PaywallScreen';
 import { withSession, withTeam } from '@/screens/common/withRecords';
@@ -29,10 +31,14 @@ import { SessionScreen } from '@/screens/session/SessionScreen';
 import { SetupScreen } from '@/screens/setup/SetupScreen';
 import { SharedSessionScreen } from '@/screens/sharing/SharedSessionScreen';
 import { TrainingCardScreen } from '@/screens/sharing/TrainingCardScreen';
+import { NextSession } from '@/screens/team/NextSession';
+import { PitchTools } from '@/screens/team/PitchTools';
 import { SessionsTab } from '@/screens/team/SessionsTab';
 import { TeamFormScreen } from '@/screens/teams/TeamFormScreen';
+import { ALL_SHELVES } from '@/store/teamRecords';
 import { sessionSchema } from '@/types/records';
 import type { Routes, ScreenProps } from '@/types/routes';
+import { SectionBar } from './SectionBar';
 import { TeamSections } from './TeamSections';
 
 export type LaterRoute = Exclude<keyof Routes, 'Onboarding' | 'Teams'>;
@@ -53,8 +59,8 @@ export const laterScreens: { [Name in LaterRoute]: () => ComponentType<ScreenPro
   TrainingCard: () => withSession<'TrainingCard'>(TrainingCardScreen),
   SharedSession: () => SharedSessionScreen,
   PlayerForm: () => withTeam<'PlayerForm'>(PlayerFormScreen),
-  PlayerScans: () => withTeam<'PlayerScans'>(PlayerScansScreen),
-  ScanForm: () => withTeam<'ScanForm'>(ScanFormScreen),
+  PlayerScans: () => withTeam<'PlayerScans'>(PlayerScansScreen, ALL_SHELVES),
+  ScanForm: () => withTeam<'ScanForm'>(ScanFormScreen, ALL_SHELVES),
   MatchClock: () => withTeam<'MatchClock'>(MatchClockScreen),
   Magnets: () => withTeam<'Magnets'>(MagnetsScreen),
   Settings: () => ProfileScreen,
@@ -65,11 +71,11 @@ export const laterScreens: { [Name in LaterRoute]: () => ComponentType<ScreenPro
 export const heavyModules: (() => unknown)[] = [
   () => catalog,
   () => FlashList,
-  () => createBottomTabNavigator,
+  () => [createBottomTabNavigator, BottomTabView, ScreenContainer],
+  () => shortDay(dayOf(Date.now())),
   () => sessionSchema,
-  () => TeamSections,
-  () => SessionsTab,
-  () => SessionRow,
+  () => [TeamSections, SectionBar],
+  () => [SessionsTab, NextSession, PitchTools, SessionRow],
   () => useForm,
   () => GeneratorScreen,
   () => generateSession,

@@ -24,7 +24,7 @@ export const runOf = ({ run }: Live, session: Pick<Session, 'id' | 'teamId'>): L
 /** A team that has not been opened cannot have lost a session since start-up. */
 export const isAbandoned = ({ teamId, sessionId }: LiveRun): boolean =>
   !currentTeam(teamId) ||
-  useOpenTeams.getState()[teamId]?.sessions.some(({ id }) => id === sessionId) === false;
+  useOpenTeams.getState()[teamId]?.sessions?.some(({ id }) => id === sessionId) === false;
 
 /** The run's team and session, unless one of them has been deleted. */
 export function useRunOwners(): { teamId: string; sessionId: string; teamName: string } | undefined {
@@ -39,8 +39,7 @@ export function useRunOwners(): { teamId: string; sessionId: string; teamName: s
 }
 
 export async function loadLiveRun(allKeys: readonly string[]): Promise<void> {
-  const isOrphan = orphanTest(allKeys);
-  const runKeys = allKeys.filter((key) => keyPatterns.liveRun.test(key) && !isOrphan(key));
+  const runKeys = allKeys.filter((key) => keyPatterns.liveRun.test(key) && !orphanTest(allKeys)(key));
   // Most starts have neither, and then their schemas are not built.
   const [runs, options] = await Promise.all([
     runKeys.length > 0 ? readRecords(runKeys, liveRunSchema) : [],

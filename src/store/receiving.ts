@@ -52,7 +52,7 @@ export function previewReceived(
 /** Asks first when the team already has a session from the same file. Resolves with whether it was saved. */
 export async function saveReceived(session: Session): Promise<boolean> {
   const { teamId, sharedChecksum } = session;
-  if (!(await commit(() => openTeam(teamId)))) return false;
+  if (!(await commit(() => openTeam(teamId, ['sessions'])))) return false;
   const earlier = currentRecords(teamId, 'sessions').find((each) => each.sharedChecksum === sharedChecksum);
   const question = earlier && {
     title: 'You already have this session',

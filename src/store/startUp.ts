@@ -3,6 +3,7 @@ import { isDiskFull } from '@/database/failures';
 import { keys } from '@/database/keys';
 import { migrate, NewerDataError } from '@/database/migrations';
 import { listKeys, sweepOrphans } from '@/database/records';
+import { wordFonts } from '@/device/fontFiles';
 import { loadFaces } from '@/device/fonts';
 import { loadAccess } from './access';
 import { loadCoach } from './coach';
@@ -22,7 +23,7 @@ export const useStartUp = create<StartUp>(() => ({ stage: 'LOADING', returning: 
 
 /** Reads the coach, the entitlement and what Home shows. */
 export async function startUp(): Promise<void> {
-  const faces = loadFaces();
+  const faces = loadFaces(wordFonts);
   try {
     await migrate();
     const allKeys = await listKeys();

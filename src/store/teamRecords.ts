@@ -20,8 +20,8 @@ interface RecordTypes {
   scans: ScanEntry;
   formations: Formation;
 }
-type Shelf = keyof RecordTypes;
-type TeamRecords = { [S in Shelf]: RecordTypes[S][] };
+export type Shelf = keyof RecordTypes;
+type TeamRecords = { [S in Shelf]?: RecordTypes[S][] };
 
 const KEY_OF: { [S in Shelf]: (teamId: string, record: RecordTypes[S]) => string } = {
   sessions: (teamId, { id }) => keys.session(teamId, id),
@@ -31,55 +31,65 @@ const KEY_OF: { [S in Shelf]: (teamId: string, record: RecordTypes[S]) => string
   formations: (teamId, { id }) => keys.formation(teamId, id),
 };
 
-const NO_RECORDS: TeamRecords = { sessions: [], players: [], scans: [], formations: [] };
+// Functions, so that start-up does not build the schemas.
+const READ_AS: { [S in Shelf]: () => [keys: RegExp, Schema<RecordTypes[S]>] } = {
+  sessions: () => [keyPatterns.session, sessionSchema],
+  players: () => [keyPatterns.player, playerSchema],
+  scans: () => [keyPatterns.scan, scanEntrySchema],
+  formations: () => [keyPatterns.formation, formationSchema],
+};
 
-/** The records of the teams that have been opened, by team id. */
+/** Scans are most of a team's records, and few screens show them. */
+export const ALL_BUT_SCANS: readonly Shelf[] = ['sessions', 'players', 'formations'];
+export const ALL_SHELVES: readonly Shelf[] = [...ALL_BUT_SCANS, 'scans'];
+
+const UNREAD: never[] = [];
+
+/** The shelves that have been read, by team id. */
 export const useOpenTeams = create<Partial<Record<string, TeamRecords>>>(() => ({}));
 
-export const useRecords = <S extends Shelf>(teamId: string, shelf: S): TeamRecords[S] =>
-  useOpenTeams((open) => (open[teamId] ?? NO_RECORDS)[shelf]);
+export const useIsOpen = (teamId: string, shelves: readonly Shelf[]): boolean =>
+  useOpenTeams((open) => shelves.every((shelf) => open[teamId]?.[shelf]));
 
-export const currentRecords = <S extends Shelf>(teamId: string, shelf: S): TeamRecords[S] =>
-  (useOpenTeams.getState()[teamId] ?? NO_RECORDS)[shelf];
+export const useRecords = <S extends Shelf>(teamId: string, shelf: S): RecordTypes[S][] =>
+  useOpenTeams((open) => open[teamId]?.[shelf] ?? UNREAD);
+
+export const currentRecords = <S extends Shelf>(teamId: string, shelf: S): RecordTypes[S][] =>
+  useOpenTeams.getState()[teamId]?.[shelf] ?? UNREAD;
 
 export const useSession = (teamId: string, sessionId: string): Session | undefined =>
-  useOpenTeams((open) => open[teamId]?.sessions.find((session) => session.id === sessionId));
+  useOpenTeams((open) => open[teamId]?.sessions?.find((session) => session.id === sessionId));
 
 export function usePlayerCount(teamId: string): number {
   const stored = useTeams((state) => state.storedPlayerCounts[teamId] ?? 0);
-  return useOpenTeams((open) => open[teamId]?.players.length) ?? stored;
+  return useOpenTeams((open) => open[teamId]?.players?.length ?? stored);
 }
 
-/** Reads a team's records, once. Rejects when storage does not answer. */
-export async function openTeam(teamId: string): Promise<void> {
-  if (useOpenTeams.getState()[teamId]) return;
+/** Reads these shelves of a team, each once. Rejects when storage does not answer. */
+export async function openTeam(teamId: string, shelves = ALL_SHELVES): Promise<void> {
+  const unread = shelves.filter((shelf) => !useOpenTeams.getState()[teamId]?.[shelf]);
+  if (unread.length === 0) return;
   const teamKey = keys.team(teamId);
   const owned = (await listKeys()).filter((key) => key.startsWith(teamKey));
   const isOrphan = orphanTest(owned);
-  const read = <T>(pattern: RegExp, schema: Schema<T>): Promise<T[]> =>
-    readRecords(
-      owned.filter((key) => pattern.exec(key)?.[1] === teamId && !isOrphan(key)),
-      schema,
-    );
-  const [sessions, players, scans, formations] = await Promise.all([
-    read(keyPatterns.session, sessionSchema),
-    read(keyPatterns.player, playerSchema),
-    read(keyPatterns.scan, scanEntrySchema),
-    read(keyPatterns.formation, formationSchema),
-  ]);
+  const read = async <S extends Shelf>(shelf: S): Promise<[S, RecordTypes[S][]]> => {
+    const [pattern, schema] = READ_AS[shelf]();
+    const wanted = owned.filter((key) => pattern.exec(key)?.[1] === teamId && !isOrphan(key));
+    return [shelf, await readRecords(wanted, schema)];
+  };
+  const records: TeamRecords = Object.fromEntries(await Promise.all(unread.map(read)));
   // Of two overlapping reads the first stands, since changes may have been built on it.
-  useOpenTeams.setState((open) => ({ [teamId]: open[teamId] ?? { sessions, players, scans, formations } }));
+  useOpenTeams.setState((open) => ({ [teamId]: { ...records, ...open[teamId] } }));
 }
 
 function setShelf<S extends Shelf>(teamId: string, shelf: S, records: RecordTypes[S][]): void {
-  useOpenTeams.setState((open) => ({ [teamId]: { ...(open[teamId] ?? NO_RECORDS), [shelf]: records } }));
+  useOpenTeams.setState((open) => ({ [teamId]: { ...open[teamId], [shelf]: records } }));
 }
 
 async function store<S extends Shelf>(teamId: string, shelf: S, record: RecordTypes[S]): Promise<void> {
   const key = KEY_OF[shelf](teamId, record);
   await writeRecord(key, record);
-  const shelved: RecordTypes[S][] = currentRecords(teamId, shelf);
-  const records = [...shelved];
+  const records = [...currentRecords(teamId, shelf)];
   const index = records.findIndex((each) => KEY_OF[shelf](teamId, each) === key);
   records[index < 0 ? records.length : index] = record;
   setShelf(teamId, shelf, records);
@@ -91,7 +101,7 @@ export const saveRecord = <S extends Shelf>(
   record: RecordTypes[S],
 ): Promise<boolean> =>
   commit(async () => {
-    await openTeam(teamId);
+    await openTeam(teamId, [shelf]);
     await store(teamId, shelf, record);
   });
 
@@ -103,9 +113,8 @@ export const changeRecord = <S extends Shelf>(
   change: (record: RecordTypes[S]) => RecordTypes[S],
 ): Promise<boolean> =>
   commit(async () => {
-    await openTeam(teamId);
-    const records: RecordTypes[S][] = currentRecords(teamId, shelf);
-    const record = records.find((each) => each.id === id);
+    await openTeam(teamId, [shelf]);
+    const record = currentRecords(teamId, shelf).find((each) => each.id === id);
     const changed = record && change(record);
     if (changed && changed !== record) await store(teamId, shelf, changed);
   });
@@ -121,9 +130,9 @@ export const deleteRecord = <S extends Shelf>(
     const gone = KEY_OF[shelf](teamId, record);
     await removeRecord(gone);
     const clear = <T extends Shelf>(each: T): void => {
-      const records: RecordTypes[T][] = currentRecords(teamId, each);
+      const records = currentRecords(teamId, each);
       const left = records.filter((one) => !isUnder(gone, `${KEY_OF[each](teamId, one)}/`));
       if (left.length < records.length) setShelf(teamId, each, left);
     };
-    (Object.keys(KEY_OF) as Shelf[]).forEach(clear);
+    ALL_SHELVES.forEach(clear);
   });

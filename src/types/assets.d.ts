@@ -7,3 +7,9 @@ declare module '*.wav' {
   const asset: number;
   export default asset;
 }
+
+// Lucide publishes types for its index alone.
+declare module '@lucide/icons/icons/*' {
+  const icon: import('@lucide/icons').LucideIconData;
+  export default icon;
+}

@@ -1,4 +1,5 @@
 // The records that a team owns. Start-up does not read them, so it does not build these schemas.
+// Sessions and scans pile up, so their checks are compiled.
 import { z } from 'zod';
 import { ageGroupSchema, day, fractionSchema, id, instant, nameSchema, note } from './fields';
 import { LIMITS } from './limits';
@@ -29,36 +30,40 @@ export const sessionBlockSchema = z.object({
   endedAt: z.int().optional(),
 });
 
-export const sessionSchema = z.object({
-  id,
-  teamId: id,
-  date: day,
-  plannedMinutes: z.int().positive(),
-  playerCount: z.int().positive().max(LIMITS.players.max),
-  seasonWeek: z.int().positive(),
-  status: z.enum(['DRAFT', 'PLANNED', 'DONE']),
-  sharedFrom: z.string().optional(),
-  /** The checksum of the shared file it came from, to notice the same file again. */
-  sharedChecksum: z.string().optional(),
-  ageGroup: ageGroupSchema,
-  theme: z.string(),
-  kind: z.enum(['TEAM', 'KEEPER']),
-  programmeStep: z.optional(programmeStepSchema),
-  note: z.optional(note),
-  createdAt: instant,
-  blocks: z.array(sessionBlockSchema).min(1).max(LIMITS.blocks),
-});
+export const sessionSchema = z.compile(
+  z.object({
+    id,
+    teamId: id,
+    date: day,
+    plannedMinutes: z.int().positive(),
+    playerCount: z.int().positive().max(LIMITS.players.max),
+    seasonWeek: z.int().positive(),
+    status: z.enum(['DRAFT', 'PLANNED', 'DONE']),
+    sharedFrom: z.string().optional(),
+    /** The checksum of the shared file it came from, to notice the same file again. */
+    sharedChecksum: z.string().optional(),
+    ageGroup: ageGroupSchema,
+    theme: z.string(),
+    kind: z.enum(['TEAM', 'KEEPER']),
+    programmeStep: z.optional(programmeStepSchema),
+    note: z.optional(note),
+    createdAt: instant,
+    blocks: z.array(sessionBlockSchema).min(1).max(LIMITS.blocks),
+  }),
+);
 
-export const scanEntrySchema = z.object({
-  id,
-  playerId: id,
-  date: day,
-  sprint10m: z.number().positive(),
-  agility: z.number().positive(),
-  juggles: z.int().nonnegative(),
-  heightCm: z.int().positive().optional(),
-  note,
-});
+export const scanEntrySchema = z.compile(
+  z.object({
+    id,
+    playerId: id,
+    date: day,
+    sprint10m: z.number().positive(),
+    agility: z.number().positive(),
+    juggles: z.int().nonnegative(),
+    heightCm: z.int().positive().optional(),
+    note,
+  }),
+);
 
 export const formationSchema = z.object({
   id,

@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import X from 'lucide-react-native/icons/x';
+import X from '@lucide/icons/icons/x';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { BackHandler, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { gaps } from '@/theme/measures';

@@ -1,4 +1,4 @@
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import CalendarDays from '@lucide/icons/icons/calendar-days';
 import { useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { longDay } from '@/engine/days';

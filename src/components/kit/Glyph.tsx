@@ -1,15 +1,17 @@
-import type { LucideIcon } from 'lucide-react-native';
+import type { LucideIconData } from '@lucide/icons';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
 import type { Tone } from '@/theme/skins';
 import { useSkin } from '../typography/skin';
+import { glyphPath } from './glyphPath';
 
-/** An icon imported from `lucide-react-native/icons/<name>`. */
-export type GlyphShape = LucideIcon;
+/** An icon imported from `@lucide/icons/icons/<name>`. */
+export type GlyphShape = LucideIconData;
 
 /** A decorative icon: the control or the words beside it carry the name. */
 export const Glyph = memo(function Glyph({
-  shape: Shape,
+  shape,
   tone = 'ink',
   size = 20,
 }: {
@@ -20,7 +22,16 @@ export const Glyph = memo(function Glyph({
   const skin = useSkin();
   return (
     <View aria-hidden style={styles.inert}>
-      <Shape color={skin[tone]} size={size} />
+      <Svg width={size} height={size} viewBox="0 0 24 24">
+        <Path
+          d={glyphPath(shape)}
+          fill="none"
+          stroke={skin[tone]}
+          strokeWidth={2}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+        />
+      </Svg>
     </View>
   );
 });

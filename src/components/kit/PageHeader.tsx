@@ -1,4 +1,4 @@
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import ArrowLeft from '@lucide/icons/icons/arrow-left';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { gaps, reach } from '@/theme/measures';

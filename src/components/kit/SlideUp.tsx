@@ -1,4 +1,4 @@
-import X from 'lucide-react-native/icons/x';
+import X from '@lucide/icons/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { Words } from '../typography/Words';
 import { GlyphButton } from './ActionButton';

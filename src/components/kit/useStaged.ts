@@ -1,8 +1,11 @@
 import { startTransition, useEffect, useState } from 'react';
 
-/** False for the first paint and true soon after, so that a tap shows its result before what can wait. */
-export function usePainted(): boolean {
-  const [painted, setPainted] = useState(false);
+/**
+ * False for the first paint and true soon after, so that a tap shows its result before what can wait.
+ * Where nothing `waits`, it is true at once.
+ */
+export function usePainted(waits = true): boolean {
+  const [painted, setPainted] = useState(!waits);
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout>;
     const frame = requestAnimationFrame(() => {
@@ -18,5 +21,5 @@ export function usePainted(): boolean {
 
 /** The first few items at once, and those below the fold after the first paint. */
 export function useStaged<Item>(items: readonly Item[], first: number): readonly Item[] {
-  return usePainted() ? items : items.slice(0, first);
+  return usePainted(items.length > first) ? items : items.slice(0, first);
 }

@@ -1,4 +1,4 @@
-import Users from 'lucide-react-native/icons/users';
+import Users from '@lucide/icons/icons/users';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { gridLine, numbersLine, playOnLine } from '@/engine/session/phrases';

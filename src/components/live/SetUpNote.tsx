@@ -1,4 +1,4 @@
-import TrafficCone from 'lucide-react-native/icons/traffic-cone';
+import TrafficCone from '@lucide/icons/icons/traffic-cone';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { kitLine, kitOfBlock } from '@/engine/packing';

@@ -1,4 +1,4 @@
-import UserRound from 'lucide-react-native/icons/user-round';
+import UserRound from '@lucide/icons/icons/user-round';
 import type { ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { photoAddress } from '@/device/photos';

@@ -1,5 +1,5 @@
-import Maximize from 'lucide-react-native/icons/maximize-2';
-import Users from 'lucide-react-native/icons/users';
+import Maximize from '@lucide/icons/icons/maximize-2';
+import Users from '@lucide/icons/icons/users';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { sizeLine } from '@/engine/paces';

@@ -1,4 +1,4 @@
-import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import ShieldAlert from '@lucide/icons/icons/shield-exclamation-point';
 import type { ReactElement } from 'react';
 import type { Exercise } from '@/types/catalog';
 import { Callout } from '../kit/Callout';

@@ -1,6 +1,6 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import GripVertical from 'lucide-react-native/icons/grip-vertical';
+import ChevronDown from '@lucide/icons/icons/chevron-down';
+import ChevronUp from '@lucide/icons/icons/chevron-up';
+import GripVertical from '@lucide/icons/icons/grip-vertical';
 import { Fragment, type ComponentType, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { stageName } from '@/engine/session/phrases';

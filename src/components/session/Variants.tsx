@@ -1,5 +1,5 @@
-import TrendingDown from 'lucide-react-native/icons/trending-down';
-import TrendingUp from 'lucide-react-native/icons/trending-up';
+import TrendingDown from '@lucide/icons/icons/trending-down';
+import TrendingUp from '@lucide/icons/icons/trending-up';
 import type { ReactElement } from 'react';
 import { signedLevel, variantAt } from '@/engine/session/phrases';
 import type { Exercise } from '@/types/catalog';

@@ -1,5 +1,5 @@
-import Pencil from 'lucide-react-native/icons/pencil';
-import Zap from 'lucide-react-native/icons/zap';
+import Pencil from '@lucide/icons/icons/pencil';
+import Zap from '@lucide/icons/icons/zap';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { counted } from '@/engine/plural';

@@ -1,4 +1,4 @@
-import Lock from 'lucide-react-native/icons/lock';
+import Lock from '@lucide/icons/icons/lock';
 import type { ReactElement } from 'react';
 import { Callout } from '@/components/kit/Callout';
 import { dayOf } from '@/engine/days';

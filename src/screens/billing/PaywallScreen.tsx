@@ -1,4 +1,4 @@
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import ShieldCheck from '@lucide/icons/icons/shield-check';
 import { useEffect, useState, type ReactElement } from 'react';
 import { billing } from '@/billing/chosenService';
 import { ActionButton } from '@/components/kit/ActionButton';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import Hourglass from 'lucide-react-native/icons/hourglass';
-import Lock from 'lucide-react-native/icons/lock';
+import Hourglass from '@lucide/icons/icons/hourglass';
+import Lock from '@lucide/icons/icons/lock';
 import type { ReactElement } from 'react';
 import { ActionButton } from '@/components/kit/ActionButton';
 import { Callout } from '@/components/kit/Callout';

@@ -1,4 +1,4 @@
-import X from 'lucide-react-native/icons/x';
+import X from '@lucide/icons/icons/x';
 import type { ReactElement } from 'react';
 import { ActionButton, GlyphButton } from '@/components/kit/ActionButton';
 import { Across } from '@/components/kit/Flow';

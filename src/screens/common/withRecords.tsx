@@ -1,16 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
-import SearchX from 'lucide-react-native/icons/search-x';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import SearchX from '@lucide/icons/icons/search-x';
 import type { ComponentType, ReactElement } from 'react';
-import { ActionButton } from '@/components/kit/ActionButton';
 import { BlankSlate } from '@/components/kit/BlankSlate';
 import { Page } from '@/components/kit/Page';
-import { openTeam, useOpenTeams, useSession } from '@/store/teamRecords';
+import { ALL_BUT_SCANS, useSession } from '@/store/teamRecords';
 import { useTeam } from '@/store/teams';
 import type { Session } from '@/types/records';
 import type { Team } from '@/types/team';
 import type { OfSession, Routes, ScreenProps } from '@/types/routes';
-import { useTeamRead } from './useTeamRead';
+import { ShelvesGate } from './ShelvesGate';
 
 export type TeamScreenProps<Name extends keyof Routes> = ScreenProps<Name> & { team: Team };
 export type SessionScreenProps<Name extends keyof Routes> = TeamScreenProps<Name> & { session: Session };
@@ -30,34 +28,22 @@ export function Gone({ what }: { what: string }): ReactElement {
   );
 }
 
-function Opening({ teamId }: { teamId: string }): ReactElement | null {
-  const { failed, retry } = useTeamRead(openTeam, teamId);
-  if (!failed) return null;
-  return (
-    <Page>
-      <BlankSlate
-        glyph={TriangleAlert}
-        title="This team could not be read"
-        text="The storage on this device did not answer. Nothing was changed."
-      >
-        <ActionButton label="Retry" weight="main" onPress={retry} />
-      </BlankSlate>
-    </Page>
-  );
-}
-
 type RouteWith<Params> = { [Name in keyof Routes]: Routes[Name] extends Params ? Name : never }[keyof Routes];
 
-/** Shows a screen once its route's team and that team's records are loaded. */
+/** Shows a screen once its route's team and these records of it are loaded. */
 export function withTeam<Name extends RouteWith<{ teamId: string }>>(
   Screen: ComponentType<TeamScreenProps<Name>>,
+  shelves = ALL_BUT_SCANS,
 ): ComponentType<ScreenProps<Name>> {
   return function WithTeam(props: ScreenProps<Name>): ReactElement {
     const { teamId } = props.route.params as { teamId: string };
     const team = useTeam(teamId);
-    const open = useOpenTeams((teams) => teams[teamId] !== undefined);
     if (!team) return <Gone what="team" />;
-    return open ? <Screen {...props} team={team} /> : <Opening teamId={teamId} />;
+    return (
+      <ShelvesGate teamId={teamId} shelves={shelves} frame={Page}>
+        <Screen {...props} team={team} />
+      </ShelvesGate>
+    );
   };
 }
 

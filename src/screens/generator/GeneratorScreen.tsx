@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import Zap from 'lucide-react-native/icons/zap';
+import Zap from '@lucide/icons/icons/zap';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { ActionButton } from '@/components/kit/ActionButton';

@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import RefreshCw from '@lucide/icons/icons/refresh-cw';
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { catalog } from '@/catalog';
 import { ActionButton } from '@/components/kit/ActionButton';

@@ -1,4 +1,4 @@
-import Hand from 'lucide-react-native/icons/hand';
+import Hand from '@lucide/icons/icons/hand';
 import type { ReactElement } from 'react';
 import { BlankSlate } from '@/components/kit/BlankSlate';
 import { Page } from '@/components/kit/Page';

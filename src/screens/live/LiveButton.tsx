@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import Play from 'lucide-react-native/icons/play';
+import Play from '@lucide/icons/icons/play';
 import type { ReactElement } from 'react';
 import { ActionButton } from '@/components/kit/ActionButton';
 import { passGate, useLocked } from '@/store/access';

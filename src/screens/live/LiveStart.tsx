@@ -1,6 +1,6 @@
-import Whistle from 'lucide-react-native/icons/whistle';
-import Moon from 'lucide-react-native/icons/moon';
-import Play from 'lucide-react-native/icons/play';
+import Whistle from '@lucide/icons/icons/whistle';
+import Moon from '@lucide/icons/icons/moon';
+import Play from '@lucide/icons/icons/play';
 import type { ReactElement } from 'react';
 import { TrainingBoard } from '@/components/board/TrainingBoard';
 import { ActionButton } from '@/components/kit/ActionButton';

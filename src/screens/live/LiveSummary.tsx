@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import NotebookPen from '@lucide/icons/icons/notebook-pen';
 import { useEffect, useState, type ReactElement } from 'react';
 import { ActionButton } from '@/components/kit/ActionButton';
 import { Callout } from '@/components/kit/Callout';

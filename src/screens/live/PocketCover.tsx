@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import LockOpen from 'lucide-react-native/icons/lock-open';
+import LockOpen from '@lucide/icons/icons/lock-open';
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Down } from '@/components/kit/Flow';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import Check from 'lucide-react-native/icons/check';
-import Play from 'lucide-react-native/icons/play';
-import X from 'lucide-react-native/icons/x';
+import Check from '@lucide/icons/icons/check';
+import Play from '@lucide/icons/icons/play';
+import X from '@lucide/icons/icons/x';
 import type { ReactElement } from 'react';
 import { ActionButton, GlyphButton } from '@/components/kit/ActionButton';
 import { Across, Down } from '@/components/kit/Flow';

@@ -1,4 +1,4 @@
-import Trash from 'lucide-react-native/icons/trash';
+import Trash from '@lucide/icons/icons/trash';
 import type { ReactElement } from 'react';
 import { ActionButton, GlyphButton } from '@/components/kit/ActionButton';
 import { Across } from '@/components/kit/Flow';

@@ -1,7 +1,7 @@
-import Whistle from 'lucide-react-native/icons/whistle';
-import Pause from 'lucide-react-native/icons/pause';
-import Play from 'lucide-react-native/icons/play';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Whistle from '@lucide/icons/icons/whistle';
+import Pause from '@lucide/icons/icons/pause';
+import Play from '@lucide/icons/icons/play';
+import RotateCcw from '@lucide/icons/icons/rotate-ccw';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Down } from '@/components/kit/Flow';

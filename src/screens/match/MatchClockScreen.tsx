@@ -1,13 +1,13 @@
 import { useFocusEffect } from '@react-navigation/native';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactElement } from 'react';
+import TriangleAlert from '@lucide/icons/icons/triangle-exclamation-point';
+import { useCallback, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '@/components/kit/ActionButton';
 import { BlankSlate } from '@/components/kit/BlankSlate';
 import { Page } from '@/components/kit/Page';
 import { holdAwake } from '@/device/screen';
 import { openMatchClock, useMatchClocks } from '@/store/matchClock';
-import { useTeamRead } from '../common/useTeamRead';
+import { useRead } from '../common/useRead';
 import type { TeamScreenProps } from '../common/withRecords';
 import { WhistleFlash } from '../live/WhistleFlash';
 import { MatchFace, MatchKeys } from './MatchClockParts';
@@ -17,7 +17,7 @@ const stayAwake = (): (() => void) => holdAwake('match-clock');
 export function MatchClockScreen({ team }: TeamScreenProps<'MatchClock'>): ReactElement {
   useFocusEffect(stayAwake);
   const match = useMatchClocks((open) => open[team.id]);
-  const { failed, retry } = useTeamRead(openMatchClock, team.id);
+  const { failed, retry } = useRead(useCallback(() => openMatchClock(team.id), [team.id]));
 
   return (
     <View style={styles.filling}>

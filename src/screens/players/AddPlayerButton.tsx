@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import Plus from 'lucide-react-native/icons/plus';
+import Plus from '@lucide/icons/icons/plus';
 import type { ReactElement } from 'react';
 import { ActionButton } from '@/components/kit/ActionButton';
 

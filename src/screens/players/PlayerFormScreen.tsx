@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import Trash from 'lucide-react-native/icons/trash';
+import Trash from '@lucide/icons/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { ActionButton } from '@/components/kit/ActionButton';

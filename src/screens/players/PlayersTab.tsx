@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import Users from 'lucide-react-native/icons/users';
+import Users from '@lucide/icons/icons/users';
 import { useMemo, type ReactElement } from 'react';
 import { BlankSlate } from '@/components/kit/BlankSlate';
 import { LongList } from '@/components/kit/LongList';

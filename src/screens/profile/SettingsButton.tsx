@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import Settings from 'lucide-react-native/icons/settings';
+import Settings from '@lucide/icons/icons/settings';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Glyph } from '@/components/kit/Glyph';

@@ -1,6 +1,6 @@
-import ChartLine from 'lucide-react-native/icons/chart-line';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import Plus from 'lucide-react-native/icons/plus';
+import ChartLine from '@lucide/icons/icons/chart-line';
+import ChevronRight from '@lucide/icons/icons/chevron-right';
+import Plus from '@lucide/icons/icons/plus';
 import { useMemo, type ReactElement } from 'react';
 import { ActionButton } from '@/components/kit/ActionButton';
 import { BlankSlate } from '@/components/kit/BlankSlate';

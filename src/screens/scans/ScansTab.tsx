@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import ChartLine from 'lucide-react-native/icons/chart-line';
-import Plus from 'lucide-react-native/icons/plus';
+import ChartLine from '@lucide/icons/icons/chart-line';
+import Plus from '@lucide/icons/icons/plus';
 import { useMemo, type ReactElement } from 'react';
 import { GlyphButton } from '@/components/kit/ActionButton';
 import { BlankSlate } from '@/components/kit/BlankSlate';

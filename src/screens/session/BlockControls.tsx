@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
-import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import Trash from 'lucide-react-native/icons/trash';
+import ArrowLeftRight from '@lucide/icons/icons/arrow-left-right';
+import NotebookPen from '@lucide/icons/icons/notebook-pen';
+import Trash from '@lucide/icons/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { ActionButton, GlyphButton } from '@/components/kit/ActionButton';
 import { Callout } from '@/components/kit/Callout';
@@ -27,7 +27,7 @@ export function BlockControls({ teamId, view }: Props): ReactElement {
   const { id, sessionId, level, minutes, notes } = view.block;
   const { title } = view.exercise;
   const removable = useOpenTeams((open) => {
-    const session = open[teamId]?.sessions.find((each) => each.id === sessionId);
+    const session = open[teamId]?.sessions?.find((each) => each.id === sessionId);
     return session !== undefined && canRemoveBlock(session, id, catalog);
   });
   const navigation = useNavigation();

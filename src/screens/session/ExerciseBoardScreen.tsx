@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import Eye from 'lucide-react-native/icons/eye';
+import ArrowLeft from '@lucide/icons/icons/arrow-left';
+import Eye from '@lucide/icons/icons/eye';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { catalog } from '@/catalog';

@@ -1,4 +1,4 @@
-import SearchX from 'lucide-react-native/icons/search-x';
+import SearchX from '@lucide/icons/icons/search-x';
 import { useMemo, useState, type ReactElement } from 'react';
 import { catalog } from '@/catalog';
 import { BlankSlate } from '@/components/kit/BlankSlate';

@@ -1,4 +1,4 @@
-import Users from 'lucide-react-native/icons/users';
+import Users from '@lucide/icons/icons/users';
 import type { ReactElement } from 'react';
 import { Bullets } from '@/components/kit/Bullets';
 import { Callout } from '@/components/kit/Callout';

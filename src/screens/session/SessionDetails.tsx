@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import Trash from 'lucide-react-native/icons/trash';
+import NotebookPen from '@lucide/icons/icons/notebook-pen';
+import Trash from '@lucide/icons/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { ActionButton } from '@/components/kit/ActionButton';
 import { DayField } from '@/components/kit/DayField';

@@ -1,8 +1,8 @@
-import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
-import Hand from 'lucide-react-native/icons/hand';
-import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import Plus from 'lucide-react-native/icons/plus';
-import TrafficCone from 'lucide-react-native/icons/traffic-cone';
+import ArrowUpDown from '@lucide/icons/icons/arrow-up-down';
+import Hand from '@lucide/icons/icons/hand';
+import NotebookPen from '@lucide/icons/icons/notebook-pen';
+import Plus from '@lucide/icons/icons/plus';
+import TrafficCone from '@lucide/icons/icons/traffic-cone';
 import { useCallback, useState, type ReactElement } from 'react';
 import { ActionButton } from '@/components/kit/ActionButton';
 import { Callout } from '@/components/kit/Callout';

@@ -1,4 +1,4 @@
-import Undo from 'lucide-react-native/icons/undo-2';
+import Undo from '@lucide/icons/icons/undo-2';
 import type { ReactElement } from 'react';
 import { ActionButton } from '@/components/kit/ActionButton';
 import { undoEdit, useCanUndo } from '@/store/sessionEdits';

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import Users from 'lucide-react-native/icons/users';
+import Users from '@lucide/icons/icons/users';
 import { ActionButton } from '@/components/kit/ActionButton';
 import { PillGroup } from '@/components/kit/PillGroup';
 import { SlideUp } from '@/components/kit/SlideUp';

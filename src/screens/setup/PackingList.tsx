@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { catalog } from '@/catalog';
 import { ActionButton } from '@/components/kit/ActionButton';
 import { Callout } from '@/components/kit/Callout';
@@ -8,6 +8,7 @@ import { GOAL_STAND_IN, isPacked, kitLine, packingList } from '@/engine/packing'
 import { loadPacked, tickKit, usePacked } from '@/store/packing';
 import { gaps } from '@/theme/measures';
 import type { Session } from '@/types/records';
+import { useRead } from '../common/useRead';
 
 export function PackingList({
   session: { id, teamId, blocks, playerCount },
@@ -15,16 +16,13 @@ export function PackingList({
   session: Session;
 }): ReactElement {
   const packed = usePacked(id);
-  const [unread, setUnread] = useState(false);
-  useEffect(() => {
-    if (!unread) loadPacked(teamId, id).catch(() => setUnread(true));
-  }, [teamId, id, unread]);
+  const { failed, retry } = useRead(useCallback(() => loadPacked(teamId, id), [teamId, id]));
 
   return (
     <Panel style={{ gap: gaps.hair }}>
-      {unread && !packed && (
+      {failed && !packed && (
         <Callout tone="danger" text="Your ticks could not be read. Nothing was changed.">
-          <ActionButton label="Retry" onPress={() => setUnread(false)} />
+          <ActionButton label="Retry" onPress={retry} />
         </Callout>
       )}
       {packingList(blocks, playerCount, catalog).map((item) => (

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import FileInput from 'lucide-react-native/icons/file-input';
+import FileInput from '@lucide/icons/icons/file-input';
 import type { ReactElement } from 'react';
 import { ActionButton } from '@/components/kit/ActionButton';
 import { pickAnyFile } from '@/device/filePicker';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import Plus from 'lucide-react-native/icons/plus';
+import NotebookPen from '@lucide/icons/icons/notebook-pen';
+import Plus from '@lucide/icons/icons/plus';
 import { useMemo, useState, type ReactElement } from 'react';
 import { ActionButton } from '@/components/kit/ActionButton';
 import { Callout } from '@/components/kit/Callout';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import FileText from 'lucide-react-native/icons/file-text';
-import Share from 'lucide-react-native/icons/share-2';
+import FileText from '@lucide/icons/icons/file-text';
+import Share from '@lucide/icons/icons/share-2';
 import type { ReactElement } from 'react';
 import { ActionButton } from '@/components/kit/ActionButton';
 import { Across } from '@/components/kit/Flow';

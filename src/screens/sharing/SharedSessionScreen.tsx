@@ -1,4 +1,4 @@
-import FileX from 'lucide-react-native/icons/file-x';
+import FileX from '@lucide/icons/icons/file-x';
 import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { BlankSlate } from '@/components/kit/BlankSlate';

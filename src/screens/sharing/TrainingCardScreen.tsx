@@ -1,5 +1,5 @@
-import Lock from 'lucide-react-native/icons/lock';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import Lock from '@lucide/icons/icons/lock';
+import TriangleAlert from '@lucide/icons/icons/triangle-exclamation-point';
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CANVAS } from '@/components/board/layout';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import Hand from 'lucide-react-native/icons/hand';
-import Magnet from 'lucide-react-native/icons/magnet';
-import Timer from 'lucide-react-native/icons/timer';
+import Hand from '@lucide/icons/icons/hand';
+import Magnet from '@lucide/icons/icons/magnet';
+import Timer from '@lucide/icons/icons/timer';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Across } from '@/components/kit/Flow';

@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import Zap from 'lucide-react-native/icons/zap';
+import Zap from '@lucide/icons/icons/zap';
 import { useMemo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { ActionButton } from '@/components/kit/ActionButton';
 import { Down } from '@/components/kit/Flow';
 import { LongList } from '@/components/kit/LongList';
-import { PageBody } from '@/components/kit/PageBody';
+import { column, PageBody } from '@/components/kit/PageBody';
 import { SectionTitle } from '@/components/kit/Section';
-import { useStaged } from '@/components/kit/useStaged';
+import { usePainted } from '@/components/kit/useStaged';
 import { SessionRow } from '@/components/session/SessionRow';
 import { splitByToday } from '@/engine/session/order';
 import { useRecords } from '@/store/teamRecords';
@@ -28,6 +29,13 @@ export function SessionsTab({ team }: { team: Team }): ReactElement {
     const { upcoming, past } = splitByToday(sessions, today);
     return { next: upcoming[0], rows: [...under('Upcoming', upcoming.slice(1)), ...under('Past', past)] };
   }, [sessions, today]);
+  const painted = usePainted();
+  const lead = (
+    <>
+      <DamageNotice teamId={team.id} />
+      <NextSession team={team} session={next} today={today} />
+    </>
+  );
   const plan = (): void => navigation.navigate('Generator', { teamId: team.id });
 
   return (
@@ -35,28 +43,37 @@ export function SessionsTab({ team }: { team: Team }): ReactElement {
       fixed
       footer={<ActionButton label="Plan a session" glyph={Zap} weight="main" grow onPress={plan} />}
     >
-      <LongList
-        data={useStaged(rows, 2)}
-        keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}
-        getItemType={(row) => typeof row}
-        ListHeaderComponent={
-          <Down gap="snug">
-            <DamageNotice teamId={team.id} />
-            <NextSession team={team} session={next} today={today} />
-            <PitchTools team={team} />
-          </Down>
-        }
-        renderItem={({ item }) =>
-          typeof item === 'string' ? (
-            <SectionTitle>{item}</SectionTitle>
-          ) : (
-            <SessionRow
-              session={item}
-              onPress={() => navigation.navigate('Session', { teamId: team.id, sessionId: item.id })}
-            />
-          )
-        }
-      />
+      {painted ? (
+        <LongList
+          data={rows}
+          keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}
+          getItemType={(row) => typeof row}
+          ListHeaderComponent={
+            <Down gap="snug">
+              {lead}
+              <PitchTools team={team} />
+            </Down>
+          }
+          renderItem={({ item }) =>
+            typeof item === 'string' ? (
+              <SectionTitle>{item}</SectionTitle>
+            ) : (
+              <SessionRow
+                session={item}
+                onPress={() => navigation.navigate('Session', { teamId: team.id, sessionId: item.id })}
+              />
+            )
+          }
+        />
+      ) : (
+        // The list measures itself in several passes before it paints, so the next session does not wait for it.
+        <Down gap="snug" style={[column.padded, styles.standIn]}>
+          {lead}
+        </Down>
+      )}
     </PageBody>
   );
 }
+
+// It takes no taps, since the list may replace it between a press and its release.
+const styles = StyleSheet.create({ standIn: { flex: 1, overflow: 'hidden', pointerEvents: 'none' } });
