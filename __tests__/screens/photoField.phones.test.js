@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 import * as picker from 'expo-image-picker';
+import { Platform } from 'react-native';
 import { PhotoField } from '@/screens/common/PhotoField';
 import { usePrompts } from '@/store/prompts';
 import { settle } from '../support/device';
@@ -64,9 +65,11 @@ test('a cancelled pick says nothing, and a failed one says so', async () => {
 test.each([
   [true, KEPT],
   [false, []],
-])('a photo taken while the system closed the app is offered; the coach answers %s', async (yes, calls) => {
+])('a photo taken while Android closed the app is offered; the coach answers %s', async (yes, calls) => {
+  const system = jest.replaceProperty(Platform, 'OS', 'android');
   picker.getPendingResultAsync.mockResolvedValue(aPick());
   await open();
+  system.restore();
   usePrompts.getState().question.answer(yes);
   await act(settle);
   expect(onChange.mock.calls).toEqual(calls);

@@ -5,6 +5,7 @@ import {
   requestCameraPermissionsAsync,
   type ImagePickerOptions,
 } from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 export class CameraDenied extends Error {}
 
@@ -28,6 +29,7 @@ export const fromLibrary: PhotoSource = async () => (await launchImageLibraryAsy
 
 /** Android may close the app while its camera is open, and holds the photo for the next start. */
 export const fromInterruptedPick: PhotoSource = async () => {
+  if (Platform.OS !== 'android') return undefined;
   const result = await getPendingResultAsync();
   return result && 'assets' in result ? result.assets?.[0]?.uri : undefined;
 };

@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import * as z from 'zod/mini';
 import { photoFieldSchema } from '@/types/photo';
 import { playerSchema, type Player } from '@/types/records';
 import { optionalTypedNumber, typedNumber } from './typedNumber';
@@ -17,9 +17,9 @@ type PlayerValues = Omit<Player, 'id' | 'teamId'>;
 type TextKey = 'name' | 'birthYear' | 'shirtNumber' | 'photoUri';
 type TypedPlayer = Omit<PlayerValues, TextKey> & Record<TextKey, string>;
 
-export function playerValuesSchema(today: string): z.ZodType<PlayerValues, TypedPlayer> {
+export function playerValuesSchema(today: string): z.ZodMiniType<PlayerValues, TypedPlayer> {
   const year = Number(today.slice(0, 4));
-  return playerSchema.omit({ id: true, teamId: true }).extend({
+  return z.extend(z.omit(playerSchema, { id: true, teamId: true }), {
     photoUri: photoFieldSchema,
     birthYear: typedNumber({
       ask: 'Enter the birth year in four digits',

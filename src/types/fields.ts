@@ -1,4 +1,4 @@
-// The schemas that start-up reads are built with zod/mini, which is much quicker to load. Full zod can nest them.
+// The schemas of stored records are built with zod/mini, which is much quicker to load. Full zod can nest them.
 import * as z from 'zod/mini';
 import { AGE_GROUPS } from './ageGroup';
 import { LIMITS } from './limits';

@@ -1,6 +1,6 @@
 // The records that a team owns. Start-up does not read them, so it does not build these schemas.
 // Sessions and scans pile up, so their checks are compiled.
-import { z } from 'zod';
+import * as z from 'zod/mini';
 import { ageGroupSchema, day, fractionSchema, id, instant, nameSchema, note } from './fields';
 import { LIMITS } from './limits';
 import { programmeStepSchema } from './team';
@@ -10,24 +10,24 @@ export const playerSchema = z.object({
   teamId: id,
   name: nameSchema,
   birthYear: z.int(),
-  shirtNumber: z.int().optional(),
+  shirtNumber: z.optional(z.int()),
   position: z.enum(['GK', 'DEF', 'MID', 'FWD', 'ANY']),
   isKeeper: z.boolean(),
-  photoUri: z.string().optional(),
+  photoUri: z.optional(z.string()),
 });
 
 export const sessionBlockSchema = z.object({
   id,
   sessionId: id,
-  order: z.int().nonnegative(),
+  order: z.int().check(z.nonnegative()),
   exerciseId: z.string(),
-  minutes: z.int().min(LIMITS.blockMinutes.min).max(LIMITS.blockMinutes.max),
-  level: z.int().min(-LIMITS.level).max(LIMITS.level),
+  minutes: z.int().check(z.gte(LIMITS.blockMinutes.min), z.lte(LIMITS.blockMinutes.max)),
+  level: z.int().check(z.gte(-LIMITS.level), z.lte(LIMITS.level)),
   notes: note,
   /** It was in one of the previous two sessions and nothing else fitted. */
-  repeat: z.boolean().optional(),
+  repeat: z.optional(z.boolean()),
   /** The level at which the team last finished this exercise. */
-  endedAt: z.int().optional(),
+  endedAt: z.optional(z.int()),
 });
 
 export const sessionSchema = z.compile(
@@ -35,20 +35,20 @@ export const sessionSchema = z.compile(
     id,
     teamId: id,
     date: day,
-    plannedMinutes: z.int().positive(),
-    playerCount: z.int().positive().max(LIMITS.players.max),
-    seasonWeek: z.int().positive(),
+    plannedMinutes: z.int().check(z.positive()),
+    playerCount: z.int().check(z.positive(), z.lte(LIMITS.players.max)),
+    seasonWeek: z.int().check(z.positive()),
     status: z.enum(['DRAFT', 'PLANNED', 'DONE']),
-    sharedFrom: z.string().optional(),
+    sharedFrom: z.optional(z.string()),
     /** The checksum of the shared file it came from, to notice the same file again. */
-    sharedChecksum: z.string().optional(),
+    sharedChecksum: z.optional(z.string()),
     ageGroup: ageGroupSchema,
     theme: z.string(),
     kind: z.enum(['TEAM', 'KEEPER']),
     programmeStep: z.optional(programmeStepSchema),
     note: z.optional(note),
     createdAt: instant,
-    blocks: z.array(sessionBlockSchema).min(1).max(LIMITS.blocks),
+    blocks: z.array(sessionBlockSchema).check(z.minLength(1), z.maxLength(LIMITS.blocks)),
   }),
 );
 
@@ -57,10 +57,10 @@ export const scanEntrySchema = z.compile(
     id,
     playerId: id,
     date: day,
-    sprint10m: z.number().positive(),
-    agility: z.number().positive(),
-    juggles: z.int().nonnegative(),
-    heightCm: z.int().positive().optional(),
+    sprint10m: z.number().check(z.positive()),
+    agility: z.number().check(z.positive()),
+    juggles: z.int().check(z.nonnegative()),
+    heightCm: z.optional(z.int().check(z.positive())),
     note,
   }),
 );
@@ -77,7 +77,7 @@ export const formationSchema = z.object({
       side: z.enum(['OWN', 'OPP']),
     }),
   ),
-  ball: z.object({ x: fractionSchema, y: fractionSchema }).optional(),
+  ball: z.optional(z.object({ x: fractionSchema, y: fractionSchema })),
 });
 
 export type Player = z.infer<typeof playerSchema>;

@@ -1,9 +1,9 @@
-import { z } from 'zod';
+import * as z from 'zod/mini';
 import { LIMITS } from './limits';
 import { nameSchema } from './fields';
 import { sessionBlockSchema, sessionSchema } from './records';
 
-const sharedBlockSchema = sessionBlockSchema.pick({
+const sharedBlockSchema = z.pick(sessionBlockSchema, {
   exerciseId: true,
   minutes: true,
   level: true,
@@ -11,20 +11,21 @@ const sharedBlockSchema = sessionBlockSchema.pick({
 });
 
 /** All that a shared file holds. Parsing drops every other field, so nothing else can leave the device. */
-export const sharedSessionSchema = sessionSchema
-  .pick({
+export const sharedSessionSchema = z.extend(
+  z.pick(sessionSchema, {
     kind: true,
     ageGroup: true,
     playerCount: true,
     plannedMinutes: true,
     programmeStep: true,
     note: true,
-  })
-  .extend({
+  }),
+  {
     sender: nameSchema,
-    theme: z.string().max(LIMITS.noteLength),
-    blocks: z.array(sharedBlockSchema).min(1).max(LIMITS.blocks),
-  });
+    theme: z.string().check(z.maxLength(LIMITS.noteLength)),
+    blocks: z.array(sharedBlockSchema).check(z.minLength(1), z.maxLength(LIMITS.blocks)),
+  },
+);
 
 export type SharedSession = z.infer<typeof sharedSessionSchema>;
 export type SharedBlock = z.infer<typeof sharedBlockSchema>;

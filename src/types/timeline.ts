@@ -1,11 +1,11 @@
-import { z } from 'zod';
+import * as z from 'zod/mini';
 
-const ms = z.number().nonnegative();
+const ms = z.number().check(z.nonnegative());
 
 /** A block of a session or a half of a match. Times are in milliseconds. */
 const partSchema = z.object({
   id: z.string(),
-  planned: z.number().positive(),
+  planned: z.number().check(z.positive()),
   added: ms,
   /** Where its clock stands. */
   elapsed: ms,
@@ -15,15 +15,15 @@ const partSchema = z.object({
 
 export const timelineSchema = z
   .object({
-    parts: z.array(partSchema).min(1),
+    parts: z.array(partSchema).check(z.minLength(1)),
     /** The current part, or the number of parts when it is over. */
-    index: z.int().nonnegative(),
+    index: z.int().check(z.nonnegative()),
     /** The moment at which the parts stood as they do. Null while the clock is stopped. */
-    since: z.number().nullable(),
+    since: z.nullable(z.number()),
     /** The clock stops at the start of each further part. */
     waits: z.boolean(),
   })
-  .refine(({ parts, index }) => index <= parts.length, { path: ['index'] });
+  .check(z.refine(({ parts, index }) => index <= parts.length, { path: ['index'] }));
 
 export const liveRunSchema = z.object({
   teamId: z.string(),

@@ -67,7 +67,8 @@ export const SCAN_TESTS: Record<ScanTestId, ScanTest> = {
   },
 };
 
-export const scanValuesSchema = scanEntrySchema.pick({ date: true }).extend({
+export const scanValuesSchema = z.object({
+  date: scanEntrySchema.shape.date,
   sprint10m: typedNumber(SCAN_TESTS.sprint10m.rule),
   agility: typedNumber(SCAN_TESTS.agility.rule),
   juggles: typedNumber(SCAN_TESTS.juggles.rule),

@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
+import { pick } from 'zod/mini';
 import { ActionButton } from '@/components/kit/ActionButton';
 import { SlideUp } from '@/components/kit/SlideUp';
 import { formationSchema } from '@/types/records';
@@ -8,7 +9,7 @@ import { FormText } from '../common/FormText';
 import { askToDiscard } from '../common/useDiscardGuard';
 import { useOnce } from '../common/useOnce';
 
-const resolver = zodResolver(formationSchema.pick({ name: true }));
+const resolver = zodResolver(pick(formationSchema, { name: true }));
 
 interface Props {
   name: string;
