@@ -3,8 +3,9 @@ const { getDefaultConfig } = require('expo/metro-config');
 const config = getDefaultConfig(__dirname);
 
 // A module runs when it is first used, not when it is imported. This keeps start-up to the first screen's code.
+// Babel turns imports into requires, as in bare React Native: Expo's own transform puts each export behind a getter.
 config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
+  transform: { experimentalImportSupport: false, inlineRequires: true },
 });
 
 // Metro does not tree-shake. Each pair is a package, and modules that it loads at start-up and this app never uses.

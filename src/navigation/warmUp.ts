@@ -9,6 +9,7 @@ export function warmUp(): () => void {
   let stopped = false;
   const breathe = (): Promise<void> => new Promise((resolve) => setTimeout(resolve, BREATH_MS));
   void (async () => {
+    await new Promise(requestAnimationFrame);
     await breathe();
     const later = stopped ? undefined : await loadLaterScreens();
     for (const work of [...(later?.heavyModules ?? []), tidyUp]) {
