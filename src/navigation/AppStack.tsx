@@ -1,5 +1,8 @@
 import { DarkTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
 import { useEffect, type ReactElement } from 'react';
 import { IncomingFiles } from '@/screens/sharing/IncomingFiles';
 import { OnboardingScreen } from '@/screens/start/OnboardingScreen';
@@ -15,41 +18,34 @@ import { NO_HEADER } from './noHeader';
 
 const Stack = createNativeStackNavigator<Routes>();
 
-const LATER_ROUTES: LaterRoute[] = [
-  'TeamForm',
-  'Team',
-  'Generator',
-  'Session',
-  'RunningOrder',
-  'ExercisePicker',
-  'ExerciseBoard',
-  'KeeperProgramme',
-  'KeeperStep',
-  'Live',
-  'Setup',
-  'TrainingCard',
-  'SharedSession',
-  'PlayerForm',
-  'PlayerScans',
-  'ScanForm',
-  'MatchClock',
-  'Magnets',
-  'Settings',
-  'Paywall',
-];
-/** On these a sideways drag moves something, or leaving by accident would hurt. */
-const NO_SWIPE_BACK: LaterRoute[] = ['RunningOrder', 'ExerciseBoard', 'Live', 'Magnets'];
+/** For screens where a sideways drag moves something, or leaving by accident would hurt. */
+const NO_SWIPE_BACK = { gestureEnabled: false };
 
-const later = LATER_ROUTES.map((name) => (
-  <Stack.Screen
-    key={name}
-    name={name}
-    component={deferred(name)}
-    options={{
-      gestureEnabled: !NO_SWIPE_BACK.includes(name),
-      animation: name === 'Paywall' ? 'slide_from_bottom' : 'default',
-    }}
-  />
+const LATER_OPTIONS: Record<LaterRoute, NativeStackNavigationOptions> = {
+  TeamForm: {},
+  Team: {},
+  Generator: {},
+  Session: {},
+  RunningOrder: NO_SWIPE_BACK,
+  ExercisePicker: {},
+  ExerciseBoard: NO_SWIPE_BACK,
+  KeeperProgramme: {},
+  KeeperStep: {},
+  Live: NO_SWIPE_BACK,
+  Setup: {},
+  TrainingCard: {},
+  SharedSession: {},
+  PlayerForm: {},
+  PlayerScans: {},
+  ScanForm: {},
+  MatchClock: {},
+  Magnets: NO_SWIPE_BACK,
+  Settings: {},
+  Paywall: { animation: 'slide_from_bottom' },
+};
+
+const later = (Object.keys(LATER_OPTIONS) as LaterRoute[]).map((name) => (
+  <Stack.Screen key={name} name={name} component={deferred(name)} options={LATER_OPTIONS[name]} />
 ));
 
 const theme = {
