@@ -14,6 +14,7 @@ import { dayOf, shortDay } from '@/engine/days';
 import { generateSession } from '@/engine/generator/generateSession';
 import { PaywallScreen } from '@/screens/billing/PaywallScreen';
 import { withSession, withTeam } from '@/screens/common/withRecords';
+import { GeneratorFields } from '@/screens/generator/GeneratorFields';
 import { GeneratorScreen } from '@/screens/generator/GeneratorScreen';
 import { KeeperProgrammeScreen } from '@/screens/keeper/KeeperProgrammeScreen';
 import { KeeperStepScreen } from '@/screens/keeper/KeeperStepScreen';
@@ -77,7 +78,7 @@ export const heavyModules: (() => unknown)[] = [
   () => [TeamSections, SectionBar],
   () => [SessionsTab, NextSession, PitchTools, SessionRow],
   () => useForm,
-  () => GeneratorScreen,
+  () => [GeneratorScreen, GeneratorFields],
   () => generateSession,
   () => BlockCard,
   () => TrainingBoard,

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import { catalog } from '@/catalog';
 import { DayField } from '@/components/kit/DayField';
@@ -23,7 +23,12 @@ interface Props {
   onChange: <Name extends keyof GeneratorInputs>(name: Name, value: GeneratorInputs[Name]) => void;
 }
 
-export function GeneratorFields({ team, control, onChange }: Props): ReactElement {
+/** A memo, since the form draws its screen a second time as soon as it is ready. */
+export const GeneratorFields = memo(function GeneratorFields({
+  team,
+  control,
+  onChange,
+}: Props): ReactElement {
   const { ageGroup, playerCount, minutes, date, theme, keeperBlock } = useWatch({
     control,
     compute: (inputs: GeneratorInputs) => inputs,
@@ -97,4 +102,4 @@ export function GeneratorFields({ team, control, onChange }: Props): ReactElemen
       />
     </>
   );
-}
+});

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import Zap from '@lucide/icons/icons/zap';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { ActionButton } from '@/components/kit/ActionButton';
 import { Callout } from '@/components/kit/Callout';
@@ -22,6 +22,13 @@ export function GeneratorScreen({ team, route, navigation }: TeamScreenProps<'Ge
     resolver: zodResolver(generatorInputsSchema),
     defaultValues: startingInputs(team, route.params.date ?? today),
   });
+  const change = useCallback(
+    <Name extends keyof GeneratorInputs>(name: Name, value: GeneratorInputs[Name]): void => {
+      setPreview(null);
+      setValue<keyof GeneratorInputs>(name, value);
+    },
+    [setValue],
+  );
 
   if (preview?.ok) {
     return (
@@ -36,10 +43,6 @@ export function GeneratorScreen({ team, route, navigation }: TeamScreenProps<'Ge
   }
 
   const generate = handleSubmit(async (inputs) => setPreview(await previewSession(team, inputs)));
-  const change = <Name extends keyof GeneratorInputs>(name: Name, value: GeneratorInputs[Name]): void => {
-    setPreview(null);
-    setValue<keyof GeneratorInputs>(name, value);
-  };
   const footer = (
     <Down grow>
       {preview && <Callout tone="danger" text={preview.message} />}

@@ -1,5 +1,5 @@
 import SearchX from '@lucide/icons/icons/search-x';
-import { useMemo, useState, type ReactElement } from 'react';
+import { memo, useMemo, useState, type ReactElement } from 'react';
 import { catalog } from '@/catalog';
 import { BlankSlate } from '@/components/kit/BlankSlate';
 import { Down } from '@/components/kit/Flow';
@@ -22,20 +22,18 @@ import type { SessionScreenProps } from '../common/withRecords';
 
 const OUTFIELD_PHASES: Phase[] = ['WARMUP', 'CORE', 'GAME', 'COOLDOWN'];
 
-/** Ranked exercises to swap a block for, or to add. */
-export function ExercisePickerScreen({
+type Props = SessionScreenProps<'ExercisePicker'>;
+
+const Choices = memo(function Choices({
   navigation,
   route,
-  team,
-  session: live,
-}: SessionScreenProps<'ExercisePicker'>): ReactElement {
+  session,
+  keeperStep,
+}: Props & { keeperStep?: number }): ReactElement {
   const { blockId } = route.params;
-  // The list stays as it was while the screen slides away after a choice.
-  const [session] = useState(live);
   const old = findExercise(catalog, session.blocks.find((block) => block.id === blockId)?.exerciseId ?? '');
   const [phase, setPhase] = useState<Phase>(old?.phase ?? (session.kind === 'KEEPER' ? 'KEEPER' : 'CORE'));
   const [anyTheme, setAnyTheme] = useState(false);
-  const keeperStep = useKeeperProgress(team, session.ageGroup)?.current?.step;
   const history = useMemo(() => historyBefore(session), [session]);
   const choices = useMemo(
     () =>
@@ -99,4 +97,12 @@ export function ExercisePickerScreen({
       />
     </Page>
   );
+});
+
+/** Ranked exercises to swap a block for, or to add. */
+export function ExercisePickerScreen(props: Props): ReactElement {
+  // The list stays as it was while the screen slides away after a choice.
+  const [session] = useState(props.session);
+  const keeperStep = useKeeperProgress(props.team, session.ageGroup)?.current?.step;
+  return <Choices {...props} session={session} keeperStep={keeperStep} />;
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Zap from '@lucide/icons/icons/zap';
-import { useMemo, type ReactElement } from 'react';
+import { useCallback, useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { ActionButton } from '@/components/kit/ActionButton';
 import { Down } from '@/components/kit/Flow';
@@ -29,6 +29,19 @@ export function SessionsTab({ team }: { team: Team }): ReactElement {
     const { upcoming, past } = splitByToday(sessions, today);
     return { next: upcoming[0], rows: [...under('Upcoming', upcoming.slice(1)), ...under('Past', past)] };
   }, [sessions, today]);
+  // While this function is the same, an edit redraws only its session's row.
+  const renderRow = useCallback(
+    ({ item }: { item: string | Session }) =>
+      typeof item === 'string' ? (
+        <SectionTitle>{item}</SectionTitle>
+      ) : (
+        <SessionRow
+          session={item}
+          onPress={() => navigation.navigate('Session', { teamId: item.teamId, sessionId: item.id })}
+        />
+      ),
+    [navigation],
+  );
   const painted = usePainted();
   const lead = (
     <>
@@ -54,16 +67,7 @@ export function SessionsTab({ team }: { team: Team }): ReactElement {
               <PitchTools team={team} />
             </Down>
           }
-          renderItem={({ item }) =>
-            typeof item === 'string' ? (
-              <SectionTitle>{item}</SectionTitle>
-            ) : (
-              <SessionRow
-                session={item}
-                onPress={() => navigation.navigate('Session', { teamId: team.id, sessionId: item.id })}
-              />
-            )
-          }
+          renderItem={renderRow}
         />
       ) : (
         // The list measures itself in several passes before it paints, so the next session does not wait for it.

@@ -1,5 +1,5 @@
 import Plus from '@lucide/icons/icons/plus';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { ActionButton } from '@/components/kit/ActionButton';
 import { Page } from '@/components/kit/Page';
 import { PictureBanner } from '@/components/kit/PictureBanner';
@@ -23,7 +23,7 @@ const MOST_CARDS = 4;
 
 type Props = ScreenProps<'Teams'>;
 
-function TeamEntry({
+const TeamEntry = memo(function TeamEntry({
   team,
   navigation,
   compact,
@@ -39,7 +39,7 @@ function TeamEntry({
       onEdit={() => navigation.navigate('TeamForm', params)}
     />
   );
-}
+});
 
 export function TeamsScreen({ navigation }: Props): ReactElement {
   const name = useCoach(({ coach }) => coach?.name);
