@@ -20,8 +20,14 @@ const SECTIONS: Record<keyof TeamTabs, { title: string; glyph: GlyphShape }> = {
   Scans: { title: 'Scans', glyph: ChartLine },
 };
 
-/** iOS has no tab role: there, a tab is a button that can be selected. */
+/** iOS has no tab role: there, a tab is a button that can be selected, and its name says the rest. */
 const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
+function spokenName(name: keyof TeamTabs, due: number): string {
+  const names = Object.keys(SECTIONS);
+  const place = TAB_ROLE === 'button' && `tab, ${names.indexOf(name) + 1} of ${names.length}`;
+  return [SECTIONS[name].title, due > 0 && `${due} due`, place].filter(Boolean).join(', ');
+}
 
 interface TabProps {
   name: keyof TeamTabs;
@@ -37,7 +43,7 @@ const SectionTab = memo(function SectionTab({ name, selected, due, navigate }: T
     <Tappable
       role={TAB_ROLE}
       aria-selected={selected}
-      aria-label={due > 0 ? `${title}, ${due} due` : title}
+      aria-label={spokenName(name, due)}
       // The bar's text keeps its size, so iOS enlarges a tab that is held.
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={title}

@@ -5,7 +5,6 @@ import { useForm } from 'react-hook-form';
 import { Gesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { ScreenContainer } from 'react-native-screens';
-import Sortable from 'react-native-sortables';
 import { catalog } from '@/catalog';
 import { TrainingBoard } from '@/components/board/TrainingBoard';
 import { BlockCard } from '@/components/session/BlockCard';
@@ -84,5 +83,5 @@ export const heavyModules: (() => unknown)[] = [
   () => TrainingBoard,
   () => useSharedValue,
   () => Gesture,
-  () => Sortable,
+  () => RunningOrderScreen,
 ];
