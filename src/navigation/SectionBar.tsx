@@ -94,7 +94,8 @@ const styles = StyleSheet.create({
     backgroundColor: navySkin.card,
   },
   tab: { flex: 1, height: reach.pitch, alignItems: 'center', justifyContent: 'center', gap: 2 },
-  title: { fontSize: 13, lineHeight: 18 },
+  // "Season plan" all but fills its tab on a small phone, so a title may run over.
+  title: { fontSize: 13, lineHeight: 18, marginHorizontal: -8, maxWidth: 120 },
   badge: {
     position: 'absolute',
     top: 4,
