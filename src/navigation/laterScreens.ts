@@ -1,4 +1,4 @@
-import { BottomTabView, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { BottomTabBar, BottomTabView, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { FlashList } from '@shopify/flash-list';
 import type { ComponentType } from 'react';
 import { useForm } from 'react-hook-form';
@@ -71,7 +71,7 @@ export const laterScreens: { [Name in LaterRoute]: () => ComponentType<ScreenPro
 export const heavyModules: (() => unknown)[] = [
   () => catalog,
   () => FlashList,
-  () => [createBottomTabNavigator, BottomTabView, ScreenContainer],
+  () => [createBottomTabNavigator, BottomTabView, BottomTabBar, ScreenContainer],
   () => shortDay(dayOf(Date.now())),
   () => sessionSchema,
   () => [TeamSections, SectionBar],

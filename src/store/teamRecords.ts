@@ -70,7 +70,10 @@ export async function openTeam(teamId: string, shelves = ALL_SHELVES): Promise<v
   const unread = shelves.filter((shelf) => !useOpenTeams.getState()[teamId]?.[shelf]);
   if (unread.length === 0) return;
   const teamKey = keys.team(teamId);
-  const owned = (await listKeys()).filter((key) => key.startsWith(teamKey));
+  const withScans = unread.includes('scans');
+  const owned = (await listKeys()).filter(
+    (key) => key.startsWith(teamKey) && (withScans || !keyPatterns.scan.test(key)),
+  );
   const isOrphan = orphanTest(owned);
   const read = async <S extends Shelf>(shelf: S): Promise<[S, RecordTypes[S][]]> => {
     const [pattern, schema] = READ_AS[shelf]();

@@ -1,9 +1,10 @@
 import type { Session } from '@/types/records';
 
-const moment = ({ date, createdAt }: Session): string => date + createdAt;
+const precedes = (a: Session, b: Session): boolean =>
+  a.date === b.date ? a.createdAt < b.createdAt : a.date < b.date;
 
 export const oldestFirst = (sessions: readonly Session[]): Session[] =>
-  [...sessions].sort((a, b) => (moment(a) < moment(b) ? -1 : 1));
+  [...sessions].sort((a, b) => (precedes(a, b) ? -1 : 1));
 
 /** What a session on this date builds on, oldest first. */
 export const sessionsUpTo = (sessions: readonly Session[], date: string, exceptId?: string): Session[] =>
