@@ -10,20 +10,21 @@ import { hasRoomForName, spotAt, turfIn, type Turf } from './turf';
 
 interface Props {
   magnets: PlacedMagnet[];
-  /** The magnet that a tap on the grass moves. */
   picked: MagnetId | undefined;
   onPick: (id: MagnetId | undefined) => void;
+  /** A tap on the grass. A gesture's callback can be a render behind, so the owner knows what is picked. */
+  onPutDown: (at: Spot) => void;
   onMove: (id: MagnetId, to: Spot) => void;
 }
 
 /** A match pitch that fills its parent, with magnets to drag, or to pick up and put down with two taps. */
-export function MagnetPitch({ magnets, picked, onPick, onMove }: Props): ReactElement {
+export function MagnetPitch({ magnets, picked, onPick, onPutDown, onMove }: Props): ReactElement {
   const [turf, setTurf] = useState<Turf>();
   const numbered = magnets.flatMap(({ id, spot }) => (id === 'ball' ? [] : spot));
   const tap = Gesture.Tap()
     .runOnJS(true)
     .onStart((point) => {
-      if (turf && picked !== undefined) onMove(picked, spotAt(turf, point));
+      if (turf) onPutDown(spotAt(turf, point));
     });
   return (
     <GestureHandlerRootView style={styles.verge}>

@@ -22,7 +22,7 @@ const stayAwake = (): (() => void) => holdAwake('magnets');
 
 export function MagnetsScreen({ navigation, team }: TeamScreenProps<'Magnets'>): ReactElement {
   useFocusEffect(stayAwake);
-  const { board, source, unsaved, picked, pick, edit, show, saveAs } = useMagnetBoard(team.id);
+  const { board, source, unsaved, picked, pick, putDown, edit, show, saveAs } = useMagnetBoard(team.id);
   const roster = useRecords(team.id, 'players');
   const [sheet, setSheet] = useState<'save' | 'load'>();
   const { width, height } = useWindowDimensions();
@@ -45,6 +45,7 @@ export function MagnetsScreen({ navigation, team }: TeamScreenProps<'Magnets'>):
           magnets={magnets}
           picked={picked}
           onPick={pick}
+          onPutDown={putDown}
           onMove={(id, to) => edit((now) => moveMagnet(now, id, to))}
         />
         <View style={wide && styles.sideline}>

@@ -4,22 +4,29 @@ import {
   arrangementOf,
   EMPTY_PITCH,
   formationNamed,
+  moveMagnet,
   sameArrangement,
   type Arrangement,
   type MagnetId,
+  type Spot,
 } from '@/engine/magnets';
 import { ask } from '@/store/prompts';
 import { saveRecord, useRecords } from '@/store/teamRecords';
 import type { Formation } from '@/types/records';
 import { askToDiscard, useDiscardGuard } from '../common/useDiscardGuard';
 
-interface MagnetBoard {
+interface InPlay {
   board: Arrangement;
+  picked?: MagnetId;
+}
+
+interface MagnetBoard extends InPlay {
   /** The formation that the board was loaded from or saved as. */
   source: Formation | undefined;
   unsaved: boolean;
-  picked: MagnetId | undefined;
   pick: (id: MagnetId | undefined) => void;
+  /** Moves the picked magnet, if there is one. */
+  putDown: (at: Spot) => void;
   edit: (change: (board: Arrangement) => Arrangement) => void;
   /** Shows a formation, or an empty pitch without one. Resolves with false when the coach keeps their changes. */
   show: (formation?: Formation) => Promise<boolean>;
@@ -31,9 +38,8 @@ interface MagnetBoard {
 export function useMagnetBoard(teamId: string): MagnetBoard {
   const roster = useRecords(teamId, 'players');
   const formations = useRecords(teamId, 'formations');
-  const [board, setBoard] = useState(EMPTY_PITCH);
+  const [{ board, picked }, setInPlay] = useState<InPlay>({ board: EMPTY_PITCH });
   const [sourceId, setSourceId] = useState<string>();
-  const [picked, pick] = useState<MagnetId>();
   const source = formations.find(({ id }) => id === sourceId);
   const asSaved = (formation?: Formation): Arrangement =>
     formation ? arrangementOf(formation, roster) : EMPTY_PITCH;
@@ -41,8 +47,15 @@ export function useMagnetBoard(teamId: string): MagnetBoard {
   useDiscardGuard(unsaved);
 
   function edit(change: (board: Arrangement) => Arrangement): void {
-    pick(undefined);
-    setBoard(change);
+    setInPlay((now) => ({ board: change(now.board) }));
+  }
+
+  function pick(id: MagnetId | undefined): void {
+    setInPlay((now) => ({ ...now, picked: id }));
+  }
+
+  function putDown(at: Spot): void {
+    setInPlay((now) => (now.picked === undefined ? now : { board: moveMagnet(now.board, now.picked, at) }));
   }
 
   async function show(formation?: Formation): Promise<boolean> {
@@ -64,5 +77,5 @@ export function useMagnetBoard(teamId: string): MagnetBoard {
     return saved;
   }
 
-  return { board, source, unsaved, picked, pick, edit, show, saveAs };
+  return { board, source, unsaved, picked, pick, putDown, edit, show, saveAs };
 }
